@@ -1,0 +1,92 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Imports run down this list, never up.
+const LAYERS = [
+  ['app'],
+  ['modules'],
+  ['components', 'hooks'],
+  ['store'],
+  ['services'],
+  ['domain'],
+  ['constants'],
+];
+const TESTS = ['**/__tests__/**', 'testing/**'];
+const folders = (names) => names.map((name) => `./${name}`);
+
+const upwardImports = LAYERS.slice(1).map((layer, index) => ({
+  target: folders(layer),
+  from: folders(LAYERS.slice(0, index + 1).flat()),
+  message: 'Imports run down the layers; see docs/architecture.md.',
+}));
+
+const forbid = (files, group, message) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'dist-native/', '.expo/', 'test-results/'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], eqeqeq: ['error', 'smart'] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...upwardImports,
+            { target: folders(['components', 'hooks']), from: './store', message: 'Shared UI takes props.' },
+            {
+              target: './modules/tasks',
+              from: './modules',
+              except: ['./tasks'],
+              message: 'Tasks uses no other module.',
+            },
+            {
+              target: './modules',
+              from: folders(['services/storage', 'services/alerts']),
+              message: 'Go through the store.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  forbid(['domain/**'], ['react', 'react-*', 'redux*', '@reduxjs/*', 'expo', 'expo-*'], 'Rules are pure.'),
+  forbid(
+    ['store/**', 'services/**', 'components/**', 'hooks/**'],
+    ['@react-navigation/*'],
+    'Only app/ and modules/ navigate.',
+  ),
+  {
+    files: ['domain/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Take `now` as an argument.',
+        },
+        {
+          selector: 'MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'Take `now` as an argument.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{js,mjs}', ...TESTS], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
+]);

@@ -1,0 +1,38 @@
+const shared = {
+  testEnvironment: '<rootDir>/testing/environment.js',
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|@reduxjs|react-redux|immer))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{app,modules,components,hooks,services}/**/__tests__/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/testing/phoneSetup.js'],
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{constants,domain,store,plugins,scripts}/**/__tests__/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
