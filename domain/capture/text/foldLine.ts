@@ -1,0 +1,76 @@
+import { OPAQUE, type Span } from './spans';
+
+/** The line as the rules see it: single spaces and one spelling of each mark. */
+export interface FoldedLine {
+  /** Keeps capitals and every script, for tag and category names. */
+  cased: string;
+  /** The same length, in lower case, with letters outside ASCII made opaque. */
+  text: string;
+  /** Where each folded character is in the typed line. */
+  origins: number[];
+}
+
+const SPACE = /\s/;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/;
+const LETTER = /[\p{L}\p{N}]|[\u0300-\u036f]/u;
+const UNIT_SIGN = /[¢£¥§°×€₹]/;
+const LOOKALIKES: readonly (readonly [RegExp, string])[] = [
+  [/[‘’‚ʼ´]/, "'"],
+  [/[“”„«»]/, '"'],
+  [/[\u2010-\u2013\u2212]/, '-'],
+  [/[˜∼≈〜]/, '~'],
+];
+const FULL_WIDTH = /[\uff01-\uff5e]/;
+const FULL_WIDTH_SHIFT = 0xfee0;
+
+const isAscii = (character: string) => character < '\u0080';
+
+function plainForm(character: string): string {
+  if (SPACE.test(character)) return ' ';
+  if (isAscii(character)) return character;
+  if (INVISIBLE.test(character)) return '';
+  if (FULL_WIDTH.test(character)) return String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_SHIFT);
+  return LOOKALIKES.find(([pattern]) => pattern.test(character))?.[1] ?? character;
+}
+
+function ruleForm(character: string): string {
+  if (isAscii(character)) return character.toLowerCase();
+  if (UNIT_SIGN.test(character)) return '$';
+  return LETTER.test(character) ? OPAQUE : character;
+}
+
+export function foldLine(line: string): FoldedLine {
+  const folded: FoldedLine = { cased: '', text: '', origins: [] };
+  let previous = ' ';
+  for (let index = 0; index < line.length; index += 1) {
+    const character = plainForm(line.charAt(index));
+    if (character === '' || (character === ' ' && previous === ' ')) continue;
+    folded.cased += character;
+    folded.text += ruleForm(character);
+    folded.origins.push(index);
+    previous = character;
+  }
+  return folded;
+}
+
+export function typedSpan({ origins }: FoldedLine, { start, end }: Span): Span {
+  return { start: origins[start] ?? 0, end: (origins[end - 1] ?? 0) + 1 };
+}
+
+/** Where a word starts with one of `phrases`, whatever its case and spacing. */
+export function occurrences({ cased }: FoldedLine, phrases: readonly string[]): Span[] {
+  const haystack = lowerInPlace(cased);
+  return phrases.flatMap((phrase) => {
+    const needle = lowerInPlace(foldLine(phrase).cased.trim());
+    const spans: Span[] = [];
+    if (needle === '') return spans;
+    for (let start = haystack.indexOf(needle); start >= 0; start = haystack.indexOf(needle, start + 1)) {
+      const isInsideWord = /^[\w#]\w/.test(haystack.charAt(start - 1) + needle.charAt(0));
+      if (!isInsideWord) spans.push({ start, end: start + needle.length });
+    }
+    return spans;
+  });
+}
+
+// "İ" is the one letter whose lower case is longer, which would shift every index after it.
+const lowerInPlace = (text: string) => text.replace(/İ/g, 'i').toLowerCase();

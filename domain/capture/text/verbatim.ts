@@ -1,0 +1,49 @@
+import { OPAQUE } from './spans';
+import { WEEKDAY } from './vocabulary';
+
+const QUOTED = [
+  // An open quote runs to the end, so that chips do not flicker while a quotation is typed.
+  /(?<!\w)"(?=[^ ])[^"]*(?:"|$)/g,
+  /(?<![^ ([:])'(?=[a-z_])(?:[^']|'(?=\w))*'(?!\w)/g,
+  /`[^`]+`/g,
+];
+const LINK = /(?<![^ (])(?:[a-z]+:\/\/|www\.|mailto:|[\w.+-]+@[\w-]+\.[a-z]|[\w.-]+\.[a-z]{2,}\/)[^ ]*/g;
+
+/** Days that are named for what happens on them, and things that are named after a day or an hour. */
+const NAMES = new RegExp(
+  String.raw`\b(?:${[
+    '(?:black|good|casual|girl|freaky) friday',
+    '(?:cyber|blue|easter|meatless|manic) monday',
+    '(?:taco|shrove|fat|giving|super|ruby|patch|pancake) tuesday',
+    'ash wednesday',
+    '(?:maundy|holy|throwback) thursday',
+    '(?:holy|business) saturday',
+    '(?:palm|easter|bowl|mothering|remembrance) sunday',
+    '(?:saturday|sunday) (?:school|papers?|times|roast|best|clothes|shoes|scaries)',
+    `${WEEKDAY} night (?:live|lights|fever|football)`,
+    `${WEEKDAY} (?:folders?|addams)`,
+    '(?:usa|psychology) today',
+    '(?:today|tonight) show',
+    'high noon',
+  ].join('|')})\b`,
+  'g',
+);
+
+/** "Mon, Wed and Fri" or "Monday to Friday" is no one day. */
+const SEVERAL_WEEKDAYS = new RegExp(
+  String.raw`\b${WEEKDAY}(?:(?: ?[,&/+-] ?| (?:and|or|to|through|thru|till|until) | )${WEEKDAY}\b(?!'))+`,
+  'g',
+);
+
+const hide = (words: string) => OPAQUE.repeat(words.length);
+
+/** Makes opaque the words that always stay in the title. */
+export function hideVerbatim(text: string): string {
+  return [LINK, ...QUOTED, NAMES, SEVERAL_WEEKDAYS].reduce(
+    (rest, pattern) => rest.replace(pattern, hide),
+    text,
+  );
+}
+
+/** A repeat is not one date, so no day, time or length is read after "every". */
+export const hideRepeats = (text: string) => text.replace(/(?<![^ (])every(?:day)?(?= ).*/, hide);

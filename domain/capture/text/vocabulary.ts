@@ -1,0 +1,44 @@
+const words = (list: string): ReadonlySet<string> => new Set(list.trim().split(/\s+/));
+
+export const WEEKDAY =
+  '(?:mon(?:day)?|tue(?:s|sday)?|wed(?:s|nesday|ensday|nsday)?|thu(?:r|rs|rsday)?|fri(?:day)?|sat(?:urday)?|sun(?:day)?)';
+
+export const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+
+/** After one of these, words describe a thing: "the 3pm meeting", "my Friday shift". */
+export const DETERMINERS = words(`
+  a an the my our your his their its each any that those these which another other no one same`);
+
+/** A date after one of these is what the task is about, or is past: "notes from Monday". */
+export const TOPIC_WORDS = words(`
+  from since about of to than as re regarding after through thru between and or nor into vs per
+  except not last past previous was were called named titled dated`);
+
+/** These begin a new phrase, so the words before them are complete: "at 5 with Sam". */
+export const PHRASE_OPENERS = words(`
+  about after and around asap at because before but by during for from if in near on or over please pls
+  re regarding so then to unless until via w when while with without i we latest sharp instead too again
+  outside downtown online`);
+
+/** Verbs that begin tasks. They tell "At 5 call Sam" from "Look at 5 flats". */
+export const TASK_VERBS = words(`
+  add apply archive arrange ask attend bake book bring buy call cancel catch change charge chase check
+  clean clear collect confirm cook create deliver discuss do download draft drive drop edit email feed
+  fetch file fill find finish fix fly follow get give go grab hand have invite join leave listen mail make
+  mark meet message move mow order organise organize pack pay phone pick plan post practice practise prep
+  prepare print proofread put read register remember renew reply reschedule reserve return review revise
+  ring run schedule see sell send set share ship sign sort start stop study submit take talk tell text
+  tidy try turn update upload vacuum visit walk wash watch water write`);
+
+/** A number after one of these is a label or a measure: "part 1/2", "ratio 16:10". */
+export const NUMBERED_THINGS = words(`
+  chapter chapters ch page pages pp part step section verse verses version v room size score scored
+  ratio scale aspect number no episode level question questions exercises problems unit figure fig slide
+  slides item grade rated rate pace under sub dilute mix pressure bp apt suite gate`);
+
+/** A number before one of these counts or measures: "Call May 3 times". */
+export const UNITS = words(`
+  times x miles mile km k kg g lb lbs oz cup cups tsp tbsp inch inches ft feet mm cm ml pages words
+  people percent dollars bucks euros pounds steps laps copies minutes mins min hours hour hrs days
+  weeks months years more`);

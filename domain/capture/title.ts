@@ -1,0 +1,52 @@
+import type { Span } from './text/spans';
+import { PHRASE_OPENERS } from './text/vocabulary';
+
+const BRACKET_PAIR = /^(?:\(\)|\[\]|（）)$/;
+const TRAILING_SEPARATOR = /(?:[\s,;:|–—·•，]|-|(?<=\s)[&+/])+$/;
+// A dash or a dot that touches the next word belongs to it: "-5 degrees", ".env".
+const LEADING_SEPARATOR = /^(?:[\s,;|–—·•，]|[-:.!?…]+(?=\s|$))+/;
+const ONLY_PUNCTUATION = /^[\s,;:|–—·•.!?…，。-]*$/;
+const GLUE = /^[\s,;:|–—·•./&+-]*(?:and\s*)?$/i;
+const SENTENCE_END = /(?<!\b(?:[a-z]|dr|mrs?|ms|st|jr|sr|inc|ltd|co|etc|dept|appt))\.+$/i;
+
+export const tidySpaces = (text: string) => text.replace(/\s+/g, ' ').trim();
+
+function joinInside(left: string, right: string): string {
+  const bareLeft = left.replace(TRAILING_SEPARATOR, '');
+  const bareRight = right.replace(LEADING_SEPARATOR, '');
+  if (/[([]$/.test(left) || /^[)\]]/.test(right))
+    return /[([]$/.test(left) ? left + bareRight : bareLeft + right;
+  if (bareLeft !== left && bareRight !== right) {
+    // "Call Sam, tomorrow, about the lease" needs neither comma.
+    const runsOn = PHRASE_OPENERS.has(/^\w+/.exec(bareRight)?.[0] ?? '');
+    return `${runsOn ? bareLeft : left} ${bareRight}`;
+  }
+  if (/[.!?]$/.test(left)) return `${left} ${bareRight}`;
+  return /^[,;:.!?](?:\s|$)/.test(right) ? left + right : `${left} ${right}`;
+}
+
+/** Joins the words on both sides of a removed part, without the punctuation that only served it. */
+function closeGap(before: string, after: string): string {
+  const left = before.trim();
+  const right = after.trim();
+  if (BRACKET_PAIR.test(left.slice(-1) + right.charAt(0))) return closeGap(left.slice(0, -1), right.slice(1));
+  if (ONLY_PUNCTUATION.test(left)) return right.replace(LEADING_SEPARATOR, '');
+  if (ONLY_PUNCTUATION.test(right)) return left.replace(TRAILING_SEPARATOR, '').replace(SENTENCE_END, '');
+  return joinInside(left, right);
+}
+
+/** The line without `parts`, which are in line order and may repeat. */
+export function titleWithout(line: string, parts: readonly Span[]): string {
+  const gaps: Span[] = [];
+  for (const { start, end } of parts) {
+    const last = gaps[gaps.length - 1];
+    if (last && GLUE.test(line.slice(last.end, start))) last.end = Math.max(last.end, end);
+    else gaps.push({ start, end });
+  }
+  // From the right, so that each gap knows whether any title follows it.
+  let tail = line.slice(gaps[gaps.length - 1]?.end ?? 0);
+  for (let index = gaps.length - 1; index >= 0; index -= 1) {
+    tail = closeGap(line.slice(gaps[index - 1]?.end ?? 0, gaps[index]?.start), tail);
+  }
+  return tidySpaces(tail);
+}

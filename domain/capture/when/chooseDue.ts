@@ -1,0 +1,56 @@
+import type { Span } from '../text/spans';
+import type { Mention } from './mention';
+import { type Due, resolveDue } from './resolveDue';
+
+export interface ChosenDue extends Due {
+  dateSpan?: Span;
+  timeSpan?: Span;
+  /** The length of a range, whose words are `timeSpan`. */
+  lengthMin?: number;
+}
+
+type Group = readonly Mention[];
+
+const TIE_WEIGHTS = { deadline: 3, firm: 2, loose: 0 };
+
+const weightOf = (group: Group) =>
+  Math.max(...group.map(({ tie, holds }) => (tie ? TIE_WEIGHTS[tie] : holds === 'anywhere' ? 2 : 1)));
+
+/** The most firmly tied, and of those the last. */
+const strongest = (groups: readonly Group[]): Group =>
+  groups.reduce<Group>(
+    (best, group) => (best.length > 0 && weightOf(best) > weightOf(group) ? best : group),
+    [],
+  );
+
+const hasDay = (group: Group) => group.some(({ day }) => day);
+
+const join = (a: Span, b: Span): Span => ({ start: Math.min(a.start, b.start), end: Math.max(a.end, b.end) });
+
+const areNeighbours = (group: Group, a: Mention, b: Mention) =>
+  group.includes(a) && group.includes(b) && Math.abs(group.indexOf(a) - group.indexOf(b)) === 1;
+
+/** A part of the day that only settles an hour goes with the day beside it, or else with the hour. */
+function spansOf(withDay: Group, day?: Mention, time?: Mention, period?: Mention) {
+  if (!time || !period || period === day) return { dateSpan: day, timeSpan: time ?? period };
+  if (day && areNeighbours(withDay, day, period)) return { dateSpan: join(day, period), timeSpan: time };
+  return { dateSpan: day, timeSpan: join(time, period) };
+}
+
+/** Picks one day and one time from the believed phrases. The words of the others stay in the title. */
+export function chooseDue(groups: readonly Group[], now: Date): ChosenDue {
+  const withDay = strongest(groups.filter(hasDay));
+  const times = groups.filter(
+    (group) =>
+      !hasDay(group) && group.some(({ clock, instant }) => clock || (instant && withDay.length === 0)),
+  );
+  const withTime = withDay.some(({ clock }) => clock) ? withDay : strongest(times);
+  const day = withDay.find((mention) => mention.day);
+  const time = withTime.find(({ clock, instant }) => clock ?? instant);
+  const period = [...withDay, ...withTime].find((mention) => mention.period);
+  const due = resolveDue(
+    { day: day?.day, clock: time?.clock, instant: time?.instant, period: period?.period },
+    now,
+  );
+  return { ...due, ...spansOf(withDay, day, time, period), lengthMin: time?.clock?.lengthMin };
+}

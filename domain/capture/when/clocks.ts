@@ -1,0 +1,126 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { countOf, DURATION, HOUR_WORD, minutesOf } from '../text/quantity';
+import { justBefore, scan, type Span, wholeWords } from '../text/spans';
+import { wordBefore } from '../text/surroundings';
+import { NUMBERED_THINGS } from '../text/vocabulary';
+import { MERIDIEM, readClock, readRange } from './clockFace';
+import type { Mention, Period } from './mention';
+
+type Reading = Omit<Mention, keyof Span>;
+
+const FACE = String.raw`(?:\d\d?(?:[:.]\d\d)?(?: ?${MERIDIEM}|[ap])?|noon|midnight)`;
+const HOUR = String.raw`\d\d?|${HOUR_WORD}`;
+
+const RANGE = wholeWords(
+  `(from )?(${FACE})(?: ?[-—] ?| (?:to|until|till?) )(${FACE})|(between) (${FACE}) and (${FACE})`,
+);
+const WITH_MERIDIEM = wholeWords(
+  String.raw`(?:\d\d?(?:[:.]?\d\d)?|${HOUR_WORD}) ?${MERIDIEM}|\d\d?:\d\d[ap]`,
+);
+const NAMED = wholeWords(
+  '(?:12(?::00)? ?)?(?:(noon|midday)|(midnight))|eod|cob|(?:the )?end of (?:the )?(?:work ?)?day|close of business',
+);
+const SPOKEN = wholeWords(
+  `(?:(half past|half|(?:a )?quarter (?:past|to)) (${HOUR})|(${HOUR}) ?o'? ?clock)(?: ?(${MERIDIEM}))?`,
+);
+const WITH_COLON = wholeWords(String.raw`\d\d?:\d\d(?: ?(?:h|hrs))?`);
+const BARE = wholeWords(String.raw`(?:\d\d?(?:\.\d\d|h\d\d|[hap])?|0\d{3}|${HOUR_WORD})(?:-?ish)?`);
+const FROM_NOW = wholeWords(
+  `(?:in|within) (?:about )?(${DURATION})(?:(?:'s|')? time)?|(${DURATION}) from now`,
+);
+const PERIOD = wholeWords(
+  '(?:(in the|at) )?(?:(morning|morn|am)|(afternoon|arvo|pm)|(evening|eve)|night|nite)',
+);
+
+// The app cannot move a time between zones, and a wrong alert is worse than none.
+const OTHER_ZONE = /^ \(?(?:[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|ae[sd]t|eastern|pacific)\b/;
+const CITATION =
+  /\b(?:(?:read|study|memori[sz]e|recite|on) (?:\d )?(?!at |by )[a-z]+|psalms?|proverbs|romans|genesis|exodus|isaiah|corinthians|ephesians|philippians|hebrews|acts|surah) $/;
+
+export function findRanges(text: string): Mention[] {
+  return scan(text, RANGE, ([words, from, first, second, between, low, high], { start }): Reading | null => {
+    // In "Chapter 3 - 5pm" the dash is only punctuation.
+    if (/^\d+ /.test(words) && NUMBERED_THINGS.has(wordBefore(text, start))) return null;
+    const clock = readRange(first ?? low ?? '', second ?? high ?? '');
+    if (!clock) return null;
+    const isClockLike = /\d ?[ap]|:\d\d.*:|noon|midnight/.test(words.replace(' and ', '-'));
+    const tie = from || between ? 'firm' : undefined;
+    return isClockLike
+      ? { clock, tie, holds: 'mostly' }
+      : { clock, tie, needs: 'day', mayDescribe: true, isFigure: true };
+  });
+}
+
+function readSpoken([, offset = '', past, exact, meridiem = '']: RegExpExecArray): Reading | null {
+  const named = countOf(past ?? exact ?? '');
+  const minute = offset === '' ? 0 : offset.startsWith('half') ? 30 : offset.endsWith('to') ? 45 : 15;
+  const hour = minute === 45 ? named - 1 || 12 : named;
+  const clock = readClock(`${hour}:${String(minute).padStart(2, '0')}${meridiem}`);
+  return clock && { clock, needs: offset === 'half' ? 'support' : undefined, mayDescribe: true };
+}
+
+function readNamed([, noon, midnight]: RegExpExecArray): Reading {
+  const [hour, minute] = noon ? [12, 0] : midnight ? [23, 59] : [17, 0];
+  return { clock: { hour, minute, isBare: false }, mayDescribe: true };
+}
+
+function readWithColon(text: string, words: string, start: number): Reading | null {
+  const clock = readClock(words);
+  if (!clock) return null;
+  const isCitation = CITATION.test(justBefore(text, start));
+  // People meet on round minutes; "3:16" is more often a verse, a ratio or a result.
+  const isDoubtful = clock.isBare
+    ? isCitation || clock.minute % 5 !== 0
+    : isCitation && clock.minute % 15 !== 0;
+  return {
+    clock,
+    needs: isDoubtful ? 'support' : undefined,
+    isFigure: isDoubtful,
+    mayBeLabel: true,
+    holds: clock.isBare ? undefined : 'mostly',
+  };
+}
+
+function readBare(words: string): Reading | null {
+  const clock = readClock(words);
+  if (!clock || words === '0') return null;
+  // "at 20" is more often a temperature or an age than a time.
+  const isPlainNumber = /^\d+$/.test(words) && !clock.isBare && !words.startsWith('0');
+  return {
+    clock,
+    needs: isPlainNumber ? 'day' : 'support',
+    mayDescribe: true,
+    mayBeLabel: true,
+    isFigure: true,
+  };
+}
+
+/** Times that are plainly written as such. They are found first, so that no date borrows their digits. */
+export function findClocks(text: string, now: Date): Mention[] {
+  return [
+    ...scan(text, FROM_NOW, ([, ahead, fromNow]) => ({
+      instant: addMinutes(now, minutesOf(ahead ?? fromNow ?? '')),
+      mayDescribe: true,
+    })),
+    ...scan(text, SPOKEN, readSpoken),
+    ...scan(text, NAMED, readNamed),
+    ...scan(text, WITH_MERIDIEM, ([words]): Reading | null => {
+      const clock = readClock(words);
+      return clock && { clock, holds: words.includes(' ') ? undefined : 'mostly' };
+    }),
+    ...scan(text, WITH_COLON, ([words], { start }) => readWithColon(text, words, start)),
+  ];
+}
+
+export const isInOtherZone = (text: string, { end }: Span) => OTHER_ZONE.test(text.slice(end));
+
+/** Numbers that are times only after "at" or a day. */
+export const findBareHours = (text: string): Mention[] => scan(text, BARE, ([words]) => readBare(words));
+
+export function findPeriods(text: string): Mention[] {
+  return scan(text, PERIOD, ([words, connector, morning, afternoon, evening]): Reading => {
+    const period: Period = morning ? 'morning' : afternoon ? 'afternoon' : evening ? 'evening' : 'night';
+    return { period, tie: connector ? 'firm' : undefined, mayDescribe: /^(?:am|pm|eve)$/.test(words) };
+  });
+}

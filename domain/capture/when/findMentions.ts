@@ -1,0 +1,47 @@
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { byStart, cover, justBefore, OPAQUE, overlap, type Span, withoutOverlaps } from '../text/spans';
+import { MONTH } from '../text/vocabulary';
+import type { CaptureContext } from '../types';
+import { findBareHours, findClocks, findPeriods, findRanges, isInOtherZone } from './clocks';
+import { withConnector } from './connectors';
+import type { Mention } from './mention';
+import { findSpokenDays } from './spokenDays';
+import { findWrittenDates } from './writtenDates';
+
+const AFTER_MONTH = new RegExp(String.raw`\b${MONTH}\.? $`);
+const DAY_BEFORE_MONTH = new RegExp(String.raw`\d(?:st|nd|rd|th)? ${MONTH}\.? $`);
+
+const hide = (text: string, spans: readonly Span[]) =>
+  spans.reduce((rest, span) => cover(rest, span, OPAQUE), text);
+
+/** In "Jan 20 - 5pm" the 20 is a day, not the start of a range. */
+function startsWithDayOfMonth(text: string, { start, end }: Span): boolean {
+  const before = justBefore(text, start);
+  return /^\d+ /.test(text.slice(start, end)) && AFTER_MONTH.test(before) && !DAY_BEFORE_MONTH.test(before);
+}
+
+/** "SAT" among lower-case words is an exam. */
+const isAcronym = (cased: string, { start, end }: Span) =>
+  /^(?:SAT|SUN)$/.test(cased.slice(start, end)) && /[a-z]{3}/.test(cased);
+
+/** Every mention of a day or a time, in line order, with its connector. */
+export function findMentions(text: string, cased: string, { now, locale }: CaptureContext): Mention[] {
+  const today = startOfDay(now);
+  const ranges = findRanges(text).filter((range) => !startsWithDayOfMonth(text, range));
+  const clocks = withoutOverlaps([...ranges.filter(({ isFigure }) => !isFigure), ...findClocks(text, now)]);
+  const withoutClocks = hide(text, clocks);
+  const found = withoutOverlaps([
+    ...clocks,
+    ...findWrittenDates(withoutClocks, today, locale),
+    ...findSpokenDays(withoutClocks, today).filter((day) => !isAcronym(cased, day)),
+    ...ranges,
+    ...findPeriods(text),
+    ...findBareHours(text),
+  ]).filter((mention) => !(mention.clock && isInOtherZone(text, mention)));
+  return found.sort(byStart).map((mention, index) => {
+    const tied = withConnector(text, mention);
+    const previous = found[index - 1];
+    return previous && overlap(previous, tied) ? mention : tied;
+  });
+}

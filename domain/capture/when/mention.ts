@@ -1,0 +1,40 @@
+import type { Span } from '../text/spans';
+
+export type Period = 'morning' | 'afternoon' | 'evening' | 'night';
+
+export interface Clock {
+  hour: number;
+  minute: number;
+  /** Whether the hour could be in either half of the day: "at 5", but not "5pm" or "05:00". */
+  isBare: boolean;
+  /** How long a range lasts. */
+  lengthMin?: number;
+}
+
+/** How the word before ties a mention to the task: "by" and "due" most, then "on" and "at", then "for". */
+export type Tie = 'deadline' | 'firm' | 'loose';
+
+/** Words that may name a day, a time or a part of the day. */
+export interface Mention extends Span {
+  /** Local midnight. */
+  day?: Date;
+  clock?: Clock;
+  period?: Period;
+  /** A distance from now: "in 20 minutes". */
+  instant?: Date;
+  /** Past, impossible or several days. It stays in the title, and so does a time beside it. */
+  isUnusable?: boolean;
+  /** `anywhere` can mean nothing else ("tomorrow"); `mostly` may also describe a noun ("6am flight"). */
+  holds?: 'anywhere' | 'mostly';
+  /** What it needs to count at all: a connector or a mention beside it, or a day beside it. */
+  needs?: 'support' | 'day';
+  /** Whether it could as well describe or count the next word: "on sat nav", "at 3 flats". */
+  mayDescribe?: boolean;
+  /** Whether its digits could be a label: "part 1/2". */
+  mayBeLabel?: boolean;
+  /** Whether it is a mere number unless a connector or a day comes before it: "chapter 3 tomorrow". */
+  isFigure?: boolean;
+  tie?: Tie;
+}
+
+export const namesDay = (mention: Mention) => mention.day !== undefined || mention.isUnusable === true;

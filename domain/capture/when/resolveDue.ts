@@ -1,0 +1,50 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { wakingHour } from './clockFace';
+import type { Clock, Period } from './mention';
+
+export interface Due {
+  date: string | null;
+  time: string | null;
+}
+
+export interface DueWords {
+  day?: Date;
+  clock?: Clock;
+  period?: Period;
+  instant?: Date;
+}
+
+const PERIOD_HOURS: Readonly<Record<Period, number>> = { morning: 9, afternoon: 15, evening: 18, night: 20 };
+
+const pad = (value: number, length = 2) => String(value).padStart(length, '0');
+const dateOf = (day: Date) => `${pad(day.getFullYear(), 4)}-${pad(day.getMonth() + 1)}-${pad(day.getDate())}`;
+
+function dueAt(day: Date, hour: number, minute: number): Due {
+  // Midnight belongs to the day that it ends.
+  if (hour === 24 && minute === 0) return dueAt(day, 23, 59);
+  return { date: dateOf(hour >= 24 ? addDays(day, 1) : day), time: `${pad(hour % 24)}:${pad(minute)}` };
+}
+
+const hasPassed = (now: Date, hour: number, minute: number) =>
+  hour * 60 + minute <= now.getHours() * 60 + now.getMinutes();
+
+function nextSuchTime(now: Date, clock: Clock, period?: Period): Due {
+  const hour = wakingHour(clock, period);
+  const mayBeEvening = clock.isBare && !period && hour < 12;
+  const stillToday = (mayBeEvening ? [hour, hour + 12] : [hour]).find(
+    (one) => !hasPassed(now, one, clock.minute),
+  );
+  return dueAt(stillToday === undefined ? addDays(now, 1) : now, stillToday ?? hour, clock.minute);
+}
+
+export function resolveDue({ day, clock, period, instant }: DueWords, now: Date): Due {
+  if (instant) return dueAt(instant, instant.getHours(), instant.getMinutes());
+  if (clock)
+    return day ? dueAt(day, wakingHour(clock, period), clock.minute) : nextSuchTime(now, clock, period);
+  if (!day) return { date: null, time: null };
+  if (!period) return { date: dateOf(day), time: null };
+  const isLateTonight = period === 'night' && day <= startOfDay(now) && hasPassed(now, PERIOD_HOURS.night, 0);
+  return isLateTonight ? dueAt(day, 23, 59) : dueAt(day, PERIOD_HOURS[period], 0);
+}

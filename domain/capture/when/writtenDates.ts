@@ -1,0 +1,104 @@
+import type { ParsedResult } from 'chrono-node/en';
+
+import { isWholeWords, justBefore, type Span } from '../text/spans';
+import { MONTH, WEEKDAY } from '../text/vocabulary';
+import { dayOrUnusable, existingDay, nextDayOfYear } from './calendar';
+import { isDayFirst, readers } from './chronoReaders';
+import type { Mention } from './mention';
+
+const HAS_MONTH = new RegExp(String.raw`(?<![a-z])${MONTH}(?![a-z])`);
+const THE_AFTER_MONTH = new RegExp(String.raw`(?<=\b${MONTH} )the(?= )`, 'g');
+const PREFIX = new RegExp(String.raw`(?:\b(?:this |next )?(${WEEKDAY})\.?,? )?(?:\bthe )?$`);
+const ORDINAL_WITHOUT_OF = new RegExp(`^[a-z -]+(?<! of) ${MONTH}(?![a-z])`);
+// chrono takes any number after a date for its year, even in "Jan 20, 15 guests".
+const FALSE_YEAR = /(?<=[a-z.] *\d\d?(?:st|nd|rd|th)?|[a-z]\.?)(?:, ?| )(?!(?:19|20)\d\d$)\d+[a-z ]*$/;
+// Everyday fractions, and numbers that are names.
+const RARELY_A_DATE = /^(?:1\/2|[12]\/3|[13]\/4|[1357]\/8|24\/7|[79]\/11)$/;
+
+function read(result: ParsedResult, today: Date, hasYear = result.start.isCertain('year')) {
+  if (result.end) return { isUnusable: true };
+  const month = (result.start.get('month') ?? 0) - 1;
+  const dayOfMonth = result.start.get('day') ?? 0;
+  if (month < 0 || month > 11) return { isUnusable: true };
+  const year = result.start.get('year') ?? 0;
+  return dayOrUnusable(
+    today,
+    hasYear ? existingDay(year, month, dayOfMonth) : nextDayOfYear(today, month, dayOfMonth),
+  );
+}
+
+const spanOf = ({ index, text }: ParsedResult): Span => ({ start: index, end: index + text.length });
+
+function findNamedMonths(text: string, today: Date): Mention[] {
+  if (!HAS_MONTH.test(text)) return [];
+  // A spaced dash parts "Lab 3" from "20 Jan"; chrono would read a range.
+  const plain = text.replace(THE_AFTER_MONTH, '   ').replace(/ - /g, ' | ');
+  const toMention = (result: ParsedResult): Mention[] => {
+    const connector = /^on ?/.exec(result.text)?.[0] ?? '';
+    const whole = result.text.slice(connector.length).trimEnd();
+    const words = result.start.isCertain('year') ? whole.replace(FALSE_YEAR, '') : whole;
+    // "second march" and "April, 3" are not dates, though "second of March" is.
+    if (ORDINAL_WITHOUT_OF.test(words) || /^[a-z]+ ?,/.test(words)) return [];
+    const start = result.index + connector.length;
+    const hasYear = words === whole && result.start.isCertain('year');
+    const isSpelled = !/\d/.test(words);
+    const span = { start, end: start + words.replace(/\.$/, '').length };
+    return [
+      { ...span, ...read(result, today, hasYear), mayBeLabel: /^\d+ /.test(words), mayDescribe: isSpelled },
+    ];
+  };
+  const monthFirst = readers.monthThenDay().parse(plain, today).flatMap(toMention);
+  const dayFirst = readers.dayThenMonth().parse(plain, today).flatMap(toMention);
+  // Where both fit, "chapter 3 Jan 20" is the 20th, but "3rd Jan 20 guests" is the 3rd.
+  const plainNumber = dayFirst.filter(({ mayBeLabel }) => mayBeLabel);
+  return [...dayFirst.filter(({ mayBeLabel }) => !mayBeLabel), ...monthFirst, ...plainNumber];
+}
+
+function findYearFirst(text: string, today: Date): Mention[] {
+  if (!/\d{4}[-./]/.test(text)) return [];
+  return readers
+    .yearFirst()
+    .parse(text, today)
+    .filter((result) => !result.text.includes(' '))
+    .map((result) => {
+      const wasSwapped = Number(result.text.split(/\D/)[1]) > 12;
+      return { ...spanOf(result), ...(wasSwapped ? { isUnusable: true } : read(result, today)) };
+    });
+}
+
+function findNumeric(text: string, today: Date, locale: string): Mention[] {
+  if (!/\d\/\d|\d[.-]\d+[.-]/.test(text)) return [];
+  const dayFirst = isDayFirst(locale);
+  // German and Nordic dates end in a dot, "14.2.", which chrono knows only with slashes.
+  const slashed = dayFirst ? text.replace(/\b(?<!\.)(\d\d?)\.(\d\d?)(?=\.(?!\w))/g, '$1/$2') : text;
+  const reader = dayFirst ? readers.numericDayFirst() : readers.numericMonthFirst();
+  return reader.parse(slashed, today).map((result) => {
+    const span = spanOf(result);
+    const words = text.slice(span.start, span.end);
+    const hasFullYear = /\d{4}$/.test(words);
+    // chrono swaps day and month when the locale's order fails. Only a full year makes that safe.
+    const wasSwapped = result.start.get(dayFirst ? 'day' : 'month') !== parseInt(words, 10);
+    const isDoubtful = RARELY_A_DATE.test(words) || (!hasFullYear && !words.includes('/'));
+    return {
+      ...span,
+      ...(wasSwapped && !hasFullYear ? { isUnusable: true } : read(result, today)),
+      needs: isDoubtful ? 'support' : undefined,
+      mayDescribe: isDoubtful,
+      mayBeLabel: !hasFullYear,
+    };
+  });
+}
+
+/** Dates in figures or with a month's name, as chrono finds them, with a weekday in front if one is there. */
+export function findWrittenDates(text: string, today: Date, locale: string): Mention[] {
+  return [...findYearFirst(text, today), ...findNamedMonths(text, today), ...findNumeric(text, today, locale)]
+    .filter((mention) => isWholeWords(text, mention))
+    .map((mention) => {
+      const [prefix = '', weekday] = PREFIX.exec(justBefore(text, mention.start)) ?? [];
+      const start = mention.start - prefix.length;
+      if (weekday) return { ...mention, start, needs: undefined, mayBeLabel: false };
+      // In "the 3rd of March" the article belongs to the date; in "the March 3 invoice" it does not.
+      const isOrdinal = /^(?:\d+[a-z]{2}|[a-z-]+ of) /.test(text.slice(mention.start, mention.end));
+      return isOrdinal && prefix ? { ...mention, start, mayDescribe: true } : mention;
+    });
+}
