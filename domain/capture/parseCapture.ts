@@ -36,7 +36,9 @@ function readFindings(folded: FoldedLine, context: CaptureContext) {
   const priorities = findPriorities(text);
   const reminders = findReminders(text);
   const labels = [...tags, ...categories];
-  const prose = hideRepeats(labels.reduce((rest, label) => cover(rest, label, OPAQUE), text));
+  // A reminder's "before" must not tie a date to the task as well.
+  const taken = [...labels, ...reminders.filter(({ offsetMin }) => offsetMin > 0)];
+  const prose = hideRepeats(taken.reduce((rest, span) => cover(rest, span, OPAQUE), text));
   const estimates = findEstimates(prose);
   const phrases = findPhrases(prose, findMentions(prose, folded.cased, context));
 

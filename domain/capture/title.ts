@@ -1,12 +1,13 @@
 import type { Span } from './text/spans';
 import { PHRASE_OPENERS } from './text/vocabulary';
 
+const BLANK_EDGES = /^[\s\u200b\u200e\u200f]+|[\s\u200b\u200e\u200f]+$/g;
 const BRACKET_PAIR = /^(?:\(\)|\[\]|（）)$/;
 const TRAILING_SEPARATOR = /(?:[\s,;:|–—·•，]|-|(?<=\s)[&+/])+$/;
 // A dash or a dot that touches the next word belongs to it: "-5 degrees", ".env".
 const LEADING_SEPARATOR = /^(?:[\s,;|–—·•，]|[-:.!?…]+(?=\s|$))+/;
 const ONLY_PUNCTUATION = /^[\s,;:|–—·•.!?…，。-]*$/;
-const GLUE = /^[\s,;:|–—·•./&+-]*(?:and\s*)?$/i;
+const GLUE = /^[\s\u200b,;:|–—·•./&+-]*(?:and\s*)?$/i;
 const SENTENCE_END = /(?<!\b(?:[a-z]|dr|mrs?|ms|st|jr|sr|inc|ltd|co|etc|dept|appt))\.+$/i;
 
 export const tidySpaces = (text: string) => text.replace(/\s+/g, ' ').trim();
@@ -27,8 +28,8 @@ function joinInside(left: string, right: string): string {
 
 /** Joins the words on both sides of a removed part, without the punctuation that only served it. */
 function closeGap(before: string, after: string): string {
-  const left = before.trim();
-  const right = after.trim();
+  const left = before.replace(BLANK_EDGES, '');
+  const right = after.replace(BLANK_EDGES, '');
   if (BRACKET_PAIR.test(left.slice(-1) + right.charAt(0))) return closeGap(left.slice(0, -1), right.slice(1));
   if (ONLY_PUNCTUATION.test(left)) return right.replace(LEADING_SEPARATOR, '');
   if (ONLY_PUNCTUATION.test(right)) return left.replace(TRAILING_SEPARATOR, '').replace(SENTENCE_END, '');

@@ -19,9 +19,10 @@ export function findEstimates(text: string): Estimate[] {
   return scan(text, ESTIMATE, ([, tilde, duration = '']) => {
     const minutes = minutesOf(duration);
     if (minutes < 1 || minutes > MAX_ESTIMATE_MIN || METRES.test(duration)) return null;
+    const isPlural = /(?:hours|minutes)$/.test(duration);
     // "for 2 hour workshop" and "~30m of rope" measure the next word.
     const fits = ({ next, endsPhrase, atStart }: Surroundings) =>
-      tilde ? next !== 'of' : endsPhrase || (atStart && TASK_VERBS.has(next));
+      tilde || isPlural ? next !== 'of' : endsPhrase || (atStart && TASK_VERBS.has(next));
     return { minutes, fits };
   });
 }

@@ -65,7 +65,7 @@ export function occurrences({ cased }: FoldedLine, phrases: readonly string[]): 
     const spans: Span[] = [];
     if (needle === '') return spans;
     for (let start = haystack.indexOf(needle); start >= 0; start = haystack.indexOf(needle, start + 1)) {
-      const isInsideWord = /^[\w#]\w/.test(haystack.charAt(start - 1) + needle.charAt(0));
+      const isInsideWord = /^(?:[a-z#][a-z]|\d\d)/.test(haystack.charAt(start - 1) + needle.charAt(0));
       if (!isInsideWord) spans.push({ start, end: start + needle.length });
     }
     return spans;

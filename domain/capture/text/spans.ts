@@ -8,8 +8,8 @@ export const OPAQUE = '_';
 /** Stands in for the characters of a finding that was believed. */
 export const READ = '§';
 
-const WORD_START = String.raw`(?:(?<![^ (\[,;|\u0080-\uffff])(?<!\d,(?=\d))|(?<= -|[a-z]:)|(?=@\d))`;
-const WORD_END = String.raw`(?=$|[ ()\]|\u0080-\uffff]|[.,;:!?]+(?!\w)|[,;][a-z]|-+(?: |$)|@\d)`;
+const WORD_START = String.raw`(?:(?<![^ (\[,;|\u0080-\uffff])(?<!\d,(?=\d))|(?<= -|[a-z]:)|(?<=@)(?=\d))`;
+const WORD_END = String.raw`(?=$|[ ()\]|\u0080-\uffff]|[.,;:!?]+(?!\w)|[,;][a-z]|-+(?: |$)|@[\d${READ}])`;
 const STARTS_WORD = new RegExp(WORD_START, 'y');
 const ENDS_WORD = new RegExp(WORD_END, 'y');
 

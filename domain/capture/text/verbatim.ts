@@ -25,6 +25,8 @@ const NAMES = new RegExp(
     '(?:usa|psychology) today',
     '(?:today|tonight) show',
     'high noon',
+    '(?<=(?:print|model|render|draw|scan|design|watch|see) .{0,40})in [23]d',
+    '(?<!(?:on|by|due) (?:the )?)(?:4th|fourth) of july',
   ].join('|')})\b`,
   'g',
 );

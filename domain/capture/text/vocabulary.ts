@@ -8,12 +8,13 @@ export const MONTH =
 
 /** After one of these, words describe a thing: "the 3pm meeting", "my Friday shift". */
 export const DETERMINERS = words(`
-  a an the my our your his their its each any that those these which another other no one same`);
+  a an the my our your his their its each any that those these which another other no one same
+  first second third fourth`);
 
 /** A date after one of these is what the task is about, or is past: "notes from Monday". */
 export const TOPIC_WORDS = words(`
   from since about of to than as re regarding after through thru between and or nor into vs per
-  except not last past previous was were called named titled dated`);
+  except not last past previous was were it's called named titled dated`);
 
 /** These begin a new phrase, so the words before them are complete: "at 5 with Sam". */
 export const PHRASE_OPENERS = words(`
@@ -35,7 +36,8 @@ export const TASK_VERBS = words(`
 export const NUMBERED_THINGS = words(`
   chapter chapters ch page pages pp part step section verse verses version v room size score scored
   ratio scale aspect number no episode level question questions exercises problems unit figure fig slide
-  slides item grade rated rate pace under sub dilute mix pressure bp apt suite gate`);
+  slides item grade rated rate pace under sub dilute mix pressure bp apt suite gate
+  socket wrench bit bolt bolts drill pipe`);
 
 /** A number before one of these counts or measures: "Call May 3 times". */
 export const UNITS = words(`

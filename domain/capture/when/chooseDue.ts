@@ -11,10 +11,13 @@ export interface ChosenDue extends Due {
 
 type Group = readonly Mention[];
 
-const TIE_WEIGHTS = { deadline: 3, firm: 2, loose: 0 };
+const TIE_WEIGHTS = { deadline: 4, firm: 2, loose: 0 };
 
-const weightOf = (group: Group) =>
-  Math.max(...group.map(({ tie, holds }) => (tie ? TIE_WEIGHTS[tie] : holds === 'anywhere' ? 2 : 1)));
+// "Tomorrow" is nearly always when to act; "on Saturday" may be when the thing itself happens.
+const weightOfOne = ({ tie, holds }: Mention) =>
+  holds === 'anywhere' && (!tie || tie === 'firm') ? 3 : tie ? TIE_WEIGHTS[tie] : 1;
+
+const weightOf = (group: Group) => Math.max(...group.map(weightOfOne));
 
 /** The most firmly tied, and of those the last. */
 const strongest = (groups: readonly Group[]): Group =>

@@ -15,7 +15,10 @@ export function readClock(words: string): Clock | null {
   const hour = countOf(hours);
   const minute = Number(minutes);
   if (hours === '' || !(hour <= 23) || minute > 59) return null;
-  if (half === 'p') return hour === 0 ? null : { hour: (hour % 12) + 12, minute, isBare: false };
+  if (half === 'p')
+    return hour === 0 || (hour > 12 && minutes === '0')
+      ? null
+      : { hour: (hour % 12) + 12, minute, isBare: false };
   if (half === 'a') return hour > 12 ? null : { hour: hour % 12, minute, isBare: false };
   return { hour, minute, isBare: hour <= 12 && !hours.startsWith('0') && !unit };
 }

@@ -5,9 +5,9 @@ import { justBefore, scan, type Span, wholeWords } from '../text/spans';
 import { wordBefore } from '../text/surroundings';
 import { NUMBERED_THINGS } from '../text/vocabulary';
 import { MERIDIEM, readClock, readRange } from './clockFace';
-import type { Mention, Period } from './mention';
+import { type Clock, distanceFromNow, type Mention, type Period, type Reading } from './mention';
 
-type Reading = Omit<Mention, keyof Span>;
+const FIGURE = { needs: 'support', isFigure: true, mayBeLabel: true } as const;
 
 const FACE = String.raw`(?:\d\d?(?:[:.]\d\d)?(?: ?${MERIDIEM}|[ap])?|noon|midnight)`;
 const HOUR = String.raw`\d\d?|${HOUR_WORD}`;
@@ -25,7 +25,7 @@ const SPOKEN = wholeWords(
   `(?:(half past|half|(?:a )?quarter (?:past|to)) (${HOUR})|(${HOUR}) ?o'? ?clock)(?: ?(${MERIDIEM}))?`,
 );
 const WITH_COLON = wholeWords(String.raw`\d\d?:\d\d(?: ?(?:h|hrs))?`);
-const BARE = wholeWords(String.raw`(?:\d\d?(?:\.\d\d|h\d\d|[hap])?|0\d{3}|${HOUR_WORD})(?:-?ish)?`);
+const BARE = wholeWords(String.raw`(?:\d\d?(?:\.\d\d|h\d\d|[ap])?|\d\dh|0\d{3}|${HOUR_WORD})(?:-?ish)?`);
 const FROM_NOW = wholeWords(
   `(?:in|within) (?:about )?(${DURATION})(?:(?:'s|')? time)?|(${DURATION}) from now`,
 );
@@ -36,19 +36,23 @@ const PERIOD = wholeWords(
 // The app cannot move a time between zones, and a wrong alert is worse than none.
 const OTHER_ZONE = /^ \(?(?:[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|ae[sd]t|eastern|pacific)\b/;
 const CITATION =
-  /\b(?:(?:read|study|memori[sz]e|recite|on) (?:\d )?(?!at |by )[a-z]+|psalms?|proverbs|romans|genesis|exodus|isaiah|corinthians|ephesians|philippians|hebrews|acts|surah) $/;
+  /\b(?:(?:read|study|memori[sz]e|recite|on) (?:\d )?(?!at |by )[a-z]+|[123] (?:john|peter|timothy|kings|samuel)|psalms?|proverbs|romans|genesis|exodus|isaiah|corinthians|ephesians|philippians|hebrews|acts|surah) $/;
+
+// People meet on round minutes; "3:16" is more often a verse, a ratio or a result.
+const isOdd = (text: string, start: number, { minute, isBare }: Clock) =>
+  CITATION.test(justBefore(text, start)) ? isBare || minute % 15 !== 0 : isBare && minute % 5 !== 0;
 
 export function findRanges(text: string): Mention[] {
   return scan(text, RANGE, ([words, from, first, second, between, low, high], { start }): Reading | null => {
     // In "Chapter 3 - 5pm" the dash is only punctuation.
     if (/^\d+ /.test(words) && NUMBERED_THINGS.has(wordBefore(text, start))) return null;
-    const clock = readRange(first ?? low ?? '', second ?? high ?? '');
+    const faces = [first ?? low ?? '', second ?? high ?? ''] as const;
+    const clock = readRange(...faces);
     if (!clock) return null;
-    const isClockLike = /\d ?[ap]|:\d\d.*:|noon|midnight/.test(words.replace(' and ', '-'));
     const tie = from || between ? 'firm' : undefined;
-    return isClockLike
-      ? { clock, tie, holds: 'mostly' }
-      : { clock, tie, needs: 'day', mayDescribe: true, isFigure: true };
+    if (/[a-z]/.test(faces.join(''))) return { clock, tie, holds: 'mostly' };
+    if (!words.includes(':')) return { clock, tie, needs: 'day', mayDescribe: true, isFigure: true };
+    return isOdd(text, start, clock) ? { clock, tie, ...FIGURE } : { clock, tie, mayBeLabel: true };
   });
 }
 
@@ -60,48 +64,37 @@ function readSpoken([, offset = '', past, exact, meridiem = '']: RegExpExecArray
   return clock && { clock, needs: offset === 'half' ? 'support' : undefined, mayDescribe: true };
 }
 
-function readNamed([, noon, midnight]: RegExpExecArray): Reading {
+function readNamed([words, noon, midnight]: RegExpExecArray): Reading {
   const [hour, minute] = noon ? [12, 0] : midnight ? [23, 59] : [17, 0];
-  return { clock: { hour, minute, isBare: false }, mayDescribe: true };
+  return {
+    clock: { hour, minute, isBare: false },
+    mayDescribe: true,
+    needs: words === 'cob' ? 'support' : undefined,
+  };
 }
 
 function readWithColon(text: string, words: string, start: number): Reading | null {
   const clock = readClock(words);
   if (!clock) return null;
-  const isCitation = CITATION.test(justBefore(text, start));
-  // People meet on round minutes; "3:16" is more often a verse, a ratio or a result.
-  const isDoubtful = clock.isBare
-    ? isCitation || clock.minute % 5 !== 0
-    : isCitation && clock.minute % 15 !== 0;
-  return {
-    clock,
-    needs: isDoubtful ? 'support' : undefined,
-    isFigure: isDoubtful,
-    mayBeLabel: true,
-    holds: clock.isBare ? undefined : 'mostly',
-  };
+  if (isOdd(text, start, clock)) return { clock, ...FIGURE };
+  return { clock, mayBeLabel: true, holds: clock.isBare ? undefined : 'mostly' };
 }
 
 function readBare(words: string): Reading | null {
   const clock = readClock(words);
   if (!clock || words === '0') return null;
-  // "at 20" is more often a temperature or an age than a time.
-  const isPlainNumber = /^\d+$/.test(words) && !clock.isBare && !words.startsWith('0');
-  return {
-    clock,
-    needs: isPlainNumber ? 'day' : 'support',
-    mayDescribe: true,
-    mayBeLabel: true,
-    isFigure: true,
-  };
+  // Even after a day, "15" may be its date, "2h" a length and "one" a pronoun.
+  const needsAt = /^(?:1[3-9]|2\d|\d\dh|\dh\d\d|[a-z]+)$/.test(words);
+  const isFullTime = !clock.isBare && /[.h]\d/.test(words);
+  return { clock, ...FIGURE, needs: needsAt ? 'at' : 'support', mayDescribe: !isFullTime };
 }
 
 /** Times that are plainly written as such. They are found first, so that no date borrows their digits. */
 export function findClocks(text: string, now: Date): Mention[] {
   return [
-    ...scan(text, FROM_NOW, ([, ahead, fromNow]) => ({
+    ...scan(text, FROM_NOW, ([words, ahead, fromNow]): Reading => ({
       instant: addMinutes(now, minutesOf(ahead ?? fromNow ?? '')),
-      mayDescribe: true,
+      ...distanceFromNow(words),
     })),
     ...scan(text, SPOKEN, readSpoken),
     ...scan(text, NAMED, readNamed),

@@ -1,5 +1,7 @@
+import { HOUR_WORD } from '../text/quantity';
 import { justBefore } from '../text/spans';
-import { type Mention, namesDay, type Tie } from './mention';
+import { NUMBERED_THINGS } from '../text/vocabulary';
+import { isPeriodOnly, type Mention, namesDay, type Tie } from './mention';
 
 const DUE = '(?:(?:is|are) )?due(?: date)?:?';
 const DEADLINE = '(?:on or )?before|by|no later than';
@@ -14,24 +16,45 @@ const BEFORE_CLOCK = connector(
 const DEADLINE_WORD = /\b(?:due|by|before|than)\b/;
 
 // "Turn the heating on tomorrow": no one says "on tomorrow", so the word is the verb's.
-const TAKES_NO_ON = /^(?:to|tm|2[dmn]|later|(?:with)?in |this (?:mor|aft|eve)|next (?:week|month)\b)/;
+const TAKES_NO_ON = /^(?:to|tm|2[dmn]|later|this (?:mor|aft|eve)|next (?:week|month)\b)/;
 const TAKES_AT = /^(?:the |this |next )?(?:weekend|end |start |eo)/;
 const VERB_WITH_BY = /\b(?:drop|stop|swing|come|pop|pass|go) $/;
-// "Raise the font size by 2" gives an amount.
-const CHANGES_AMOUNT =
+// "Raise the font size by 2" and "keep the fridge at 3" give amounts.
+const AMOUNT_BY =
   /\b(?:increase|decrease|reduce|raise|lower|cut|multiply|divide|extend|shorten|bump|shift|scale)\b/;
+const AMOUNT_AT =
+  /\b(?:keep|priced?|cap|capped|valued?|rated?)\b|\b(?:look|oven|thermostat|volume|stock|shares) $/;
+const ENDS_IN_NUMBER = new RegExp(String.raw`(?:(\w+) )?\b(?:\d+|${HOUR_WORD}) $`);
+const COURSEWORK =
+  /^(?:lab|hw|homework|quiz|assignment|essay|draft|set|sheet|module|lesson|lecture|week|task)$/;
+
+/** "Print 5 by 7" is a size, but "Read chapter 5 by 7" has a deadline. */
+function endsInDimension(before: string): boolean {
+  const [match, noun = ''] = ENDS_IN_NUMBER.exec(before) ?? [];
+  return match !== undefined && !NUMBERED_THINGS.has(noun) && !COURSEWORK.test(noun);
+}
+
+/** Whether `found` belongs to the day after it, and not to the words `before` it. */
+function tiesDay(found: string, before: string, words: string, { needs }: Mention): boolean {
+  if (found === 'on ') return !TAKES_NO_ON.test(words);
+  if (/(?:at|over|during) $/.test(found)) return TAKES_AT.test(words);
+  return !(needs && words.includes('/') && AMOUNT_BY.test(before));
+}
+
+function tiesFigure(found: string, before: string): boolean {
+  if (found === 'by ') return !AMOUNT_BY.test(before) && !endsInDimension(before);
+  return !/^(?:~|for|due:? $)/.test(found) && !AMOUNT_AT.test(before);
+}
 
 function connectorOf(text: string, mention: Mention): string {
-  const before = justBefore(text, mention.start);
-  const words = text.slice(mention.start, mention.end);
-  const found = (namesDay(mention) ? BEFORE_DAY : BEFORE_CLOCK).exec(before)?.[0] ?? '';
-  if (found === 'on ' && TAKES_NO_ON.test(words)) return '';
-  if (namesDay(mention) && /(?:at|over|during) $/.test(found) && !TAKES_AT.test(words)) return '';
-  if (found === 'by ' && VERB_WITH_BY.test(before.slice(0, -found.length))) return '';
-  if (mention.instant && !found.includes('due')) return '';
-  if (mention.isFigure && /^(?:~|for|due:? $)/.test(found)) return '';
-  const mayBeAmount = mention.isFigure ? found === 'by ' : mention.mayBeLabel && mention.needs === 'support';
-  return mayBeAmount && CHANGES_AMOUNT.test(text.slice(0, mention.start)) ? '' : found;
+  const pattern = namesDay(mention) ? BEFORE_DAY : BEFORE_CLOCK;
+  const found = pattern.exec(justBefore(text, mention.start))?.[0] ?? '';
+  if (found === '' || (mention.tie && !found.includes('due'))) return '';
+  const before = justBefore(text, mention.start - found.length);
+  if (found === 'by ' && VERB_WITH_BY.test(before)) return '';
+  if (namesDay(mention))
+    return tiesDay(found, before, text.slice(mention.start, mention.end), mention) ? found : '';
+  return !mention.isFigure || tiesFigure(found, before) ? found : '';
 }
 
 function tieOf(words: string): Tie {
@@ -41,7 +64,7 @@ function tieOf(words: string): Tie {
 
 /** Extends a mention over the words that tie it to the task, so that none is left dangling. */
 export function withConnector(text: string, mention: Mention): Mention {
-  if (mention.tie || (mention.period && !mention.day)) return mention;
+  if (isPeriodOnly(mention)) return mention;
   const words = connectorOf(text, mention);
   return words === '' ? mention : { ...mention, start: mention.start - words.length, tie: tieOf(words) };
 }

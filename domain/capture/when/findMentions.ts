@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { byStart, cover, justBefore, OPAQUE, overlap, type Span, withoutOverlaps } from '../text/spans';
+import { byStart, cover, justBefore, overlap, READ, type Span, withoutOverlaps } from '../text/spans';
 import { MONTH } from '../text/vocabulary';
 import type { CaptureContext } from '../types';
 import { findBareHours, findClocks, findPeriods, findRanges, isInOtherZone } from './clocks';
@@ -12,8 +12,11 @@ import { findWrittenDates } from './writtenDates';
 const AFTER_MONTH = new RegExp(String.raw`\b${MONTH}\.? $`);
 const DAY_BEFORE_MONTH = new RegExp(String.raw`\d(?:st|nd|rd|th)? ${MONTH}\.? $`);
 
+// The T of "2027-02-14T09:30" is read as "at".
+const ISO_TIME_MARK = /(?<=\d{4}-\d\d-\d\d)t(?=\d\d:)/g;
+
 const hide = (text: string, spans: readonly Span[]) =>
-  spans.reduce((rest, span) => cover(rest, span, OPAQUE), text);
+  spans.reduce((rest, span) => cover(rest, span, READ), text);
 
 /** In "Jan 20 - 5pm" the 20 is a day, not the start of a range. */
 function startsWithDayOfMonth(text: string, { start, end }: Span): boolean {
@@ -26,10 +29,14 @@ const isAcronym = (cased: string, { start, end }: Span) =>
   /^(?:SAT|SUN)$/.test(cased.slice(start, end)) && /[a-z]{3}/.test(cased);
 
 /** Every mention of a day or a time, in line order, with its connector. */
-export function findMentions(text: string, cased: string, { now, locale }: CaptureContext): Mention[] {
+export function findMentions(words: string, cased: string, { now, locale }: CaptureContext): Mention[] {
+  const text = words.replace(ISO_TIME_MARK, '@');
   const today = startOfDay(now);
   const ranges = findRanges(text).filter((range) => !startsWithDayOfMonth(text, range));
-  const clocks = withoutOverlaps([...ranges.filter(({ isFigure }) => !isFigure), ...findClocks(text, now)]);
+  const clocks = withoutOverlaps([
+    ...ranges.filter(({ needs }) => needs !== 'day'),
+    ...findClocks(text, now),
+  ]);
   const withoutClocks = hide(text, clocks);
   const found = withoutOverlaps([
     ...clocks,

@@ -26,15 +26,28 @@ export interface Mention extends Span {
   isUnusable?: boolean;
   /** `anywhere` can mean nothing else ("tomorrow"); `mostly` may also describe a noun ("6am flight"). */
   holds?: 'anywhere' | 'mostly';
-  /** What it needs to count at all: a connector or a mention beside it, or a day beside it. */
-  needs?: 'support' | 'day';
+  /** What it needs to count at all: any connector or mention beside it, a day beside it, or "at". */
+  needs?: 'support' | 'day' | 'at';
   /** Whether it could as well describe or count the next word: "on sat nav", "at 3 flats". */
   mayDescribe?: boolean;
   /** Whether its digits could be a label: "part 1/2". */
   mayBeLabel?: boolean;
   /** Whether it is a mere number unless a connector or a day comes before it: "chapter 3 tomorrow". */
   isFigure?: boolean;
+  /** Whether it counts from now: "in 3 days". */
+  isDistance?: boolean;
   tie?: Tie;
 }
+
+export type Reading = Omit<Mention, keyof Span>;
+
+/** "In 3 days" brings its own connector. Only with a singular unit can it describe: "in 3 day blocks". */
+export const distanceFromNow = (words: string): Reading => ({
+  tie: 'firm',
+  isDistance: true,
+  mayDescribe: !/(?:s|time|now)$/.test(words),
+});
+
+export const isPeriodOnly = ({ period, day }: Mention) => period !== undefined && !day;
 
 export const namesDay = (mention: Mention) => mention.day !== undefined || mention.isUnusable === true;

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
 import { COUNT, countOf } from '../text/quantity';
-import { scan, type Span, wholeWords } from '../text/spans';
+import { scan, wholeWords } from '../text/spans';
 import { MONTH, WEEKDAY } from '../text/vocabulary';
 import {
   dayOrUnusable,
@@ -14,9 +14,8 @@ import {
   weekdayIndex,
   weekdayOf,
 } from './calendar';
-import type { Mention, Period } from './mention';
+import { distanceFromNow, type Mention, type Period, type Reading } from './mention';
 
-type Reading = Omit<Mention, keyof Span>;
 type Rule = readonly [source: string, read: (groups: (string | undefined)[], today: Date) => Reading | null];
 
 const [MONDAY, FRIDAY, SATURDAY] = [0, 4, 5];
@@ -35,7 +34,10 @@ function after(day: Date, count = '', unit = ''): Reading | null {
   if (!Number.isInteger(amount) || amount > 999) return null;
   const months = { m: 1, y: 12 }[unit.charAt(0)];
   const days = { w: 7, f: 14 }[unit.charAt(0)] ?? 1;
-  return { day: months ? addMonths(day, amount * months) : addDays(day, amount * days), mayDescribe: true };
+  return {
+    day: months ? addMonths(day, amount * months) : addDays(day, amount * days),
+    ...distanceFromNow(unit),
+  };
 }
 
 function endOf(today: Date, unit: string, steps: number): Date {
@@ -58,7 +60,7 @@ const RULES: readonly Rule[] = [
     `(?:in|within) (?:about )?${STRETCH}(?:(?:'s|')? time)?`,
     ([count, unit], today) => after(today, count, unit),
   ],
-  [`(?:later )?(?:today|2day|tdy)`, (_, today) => ({ day: today, holds: 'anywhere' })],
+  [`(?:later )?today|2day(?! ship| deliv)`, (_, today) => ({ day: today, holds: 'anywhere' })],
   [TOMORROW, (_, today) => ({ day: addDays(today, 1), holds: 'anywhere' })],
   [
     '(?:later )?(?:tonight|tonite|2nite|2night|this (morning|afternoon|evening))',
@@ -88,6 +90,10 @@ const RULES: readonly Rule[] = [
     }),
   ],
   [
+    '(month|year)[ -]end',
+    ([unit = ''], today) => ({ day: endOf(today, unit, 0), needs: 'support', mayDescribe: true }),
+  ],
+  [
     `(?:the )?end of (${MONTH})`,
     ([month = ''], today) => ({
       day: lastOfMonth(today, (monthIndex(month) - today.getMonth() + 12) % 12),
@@ -115,17 +121,17 @@ const RULES: readonly Rule[] = [
     (_, today) => ({ day: onOrAfter(today, SATURDAY), needs: 'support', mayDescribe: true }),
   ],
   [
-    `(the )?${NTH}|the first`,
-    ([article, nth = '1'], today) => ({
+    `(?:the )?${NTH}|the first`,
+    ([nth = '1'], today) => ({
       ...dayOrUnusable(today, nextDayOfMonth(today, Number(nth))),
-      needs: article ? undefined : 'support',
+      needs: 'support',
       mayDescribe: true,
     }),
   ],
   [
     `(${WEEKDAY})`,
     ([weekday = ''], today) => {
-      const isAlsoWord = /^(?:sat|sun|weds?)$/.test(weekday);
+      const isAlsoWord = /^(?:sat|sun|wed)$/.test(weekday);
       const day = upcoming(today, weekday);
       return { day, needs: isAlsoWord ? 'support' : undefined, mayDescribe: isAlsoWord || weekday === 'mon' };
     },

@@ -1,0 +1,34 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { parse, readCases } from './support';
+
+const UNSET = {
+  date: null,
+  time: null,
+  priority: 0,
+  category: null,
+  tags: [],
+  estimateMin: null,
+  reminderOffsetMin: null,
+};
+
+function read({ text, zone, want, group, knownMiss, ...context }) {
+  setTimeZone(zone);
+  const { parts, ...fields } = parse(text, context);
+  return fields;
+}
+
+describe.each(readdirSync(join(__dirname, 'fixtures')))('%s', (file) => {
+  const cases = readCases(file);
+
+  test.each(cases.filter(({ knownMiss }) => !knownMiss))('$text', (one) => {
+    expect(read(one)).toEqual({ ...UNSET, ...one.want });
+  });
+
+  test('no case is marked as a known miss once it is read rightly', () => {
+    for (const one of cases.filter(({ knownMiss }) => knownMiss)) {
+      expect(read(one)).not.toEqual({ ...UNSET, ...one.want });
+    }
+  });
+});

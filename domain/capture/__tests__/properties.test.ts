@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+
+import { parse, readCases } from './support';
+
+const RUNS = { seed: 20270106, numRuns: 1500 };
+
+const WORDS = [
+  ...new Set(['cases.jsonl', 'phrases-2.jsonl'].flatMap(readCases).flatMap(({ text }) => text.split(' '))),
+];
+const anyText = fc.string({ unit: 'binary', maxLength: 60 });
+const wordSalad = fc.array(fc.constantFrom(...WORDS), { maxLength: 9 }).map((words) => words.join(' '));
+const line = fc.oneof({ arbitrary: wordSalad, weight: 5 }, { arbitrary: anyText, weight: 1 });
+const context = fc.record({
+  now: fc
+    .date({ min: new Date('2027-01-01T00:00Z'), max: new Date('2028-12-31T00:00Z'), noInvalidDate: true })
+    .map((now) => now.toISOString().slice(0, 16)),
+  locale: fc.constantFrom('en-US', 'en-GB', 'de-DE', 'ja-JP'),
+});
+
+const holds = (check) =>
+  fc.assert(
+    fc.property(line, context, (text, options) => {
+      check(parse(text, options), text, options);
+    }),
+    RUNS,
+  );
+
+const lettersOf = (text) => (text.match(/[\p{L}\p{N}]/gu) ?? []).join('');
+
+test('every word is in the title or in a part', () => {
+  holds(({ title, parts }, text) => {
+    const isRead = (index) => parts.some(({ start, end }) => start <= index && index < end);
+    const unread = text.split('').map((unit, index) => (isRead(index) ? ' ' : unit));
+    expect(lettersOf(title)).toBe(lettersOf(unread.join('')));
+  });
+});
+
+test('parts are slices of the line, in order, and share words only whole', () => {
+  holds(({ parts }, text) => {
+    parts.forEach((part, index) => {
+      const before = parts[index - 1];
+      expect(part.text).toBe(text.slice(part.start, part.end));
+      if (before && before.start !== part.start) expect(part.start).toBeGreaterThanOrEqual(before.end);
+    });
+  });
+});
+
+test('a date is real and never past, and comes with every time', () => {
+  holds(({ date, time }, _, { now }) => {
+    if (time !== null) expect(`${date} ${time}`).toMatch(/^\d{4}-\d\d-\d\d ([01]\d|2[0-3]):[0-5]\d$/);
+    if (date === null) return;
+    expect(new Date(date).toISOString().slice(0, 10)).toBe(date);
+    expect(date >= now.slice(0, 10)).toBe(true);
+  });
+});
+
+test('a dismissed part is not read again', () => {
+  holds(({ parts }, text, options) => {
+    for (const part of parts) {
+      const again = parse(text, { ...options, literal: [part.text] }).parts;
+      expect(again.filter(({ start, end }) => start < part.end && part.start < end)).toEqual([]);
+    }
+  });
+});
+
+test('odd spaces change nothing', () => {
+  holds(({ parts, ...fields }, text, options) => {
+    expect(parse(` ${text.replace(/ /g, '\u00a0 ')}\t`, options)).toMatchObject(fields);
+  });
+});
+
+test.each([1000, 10_000])('a line of %i repeating characters is read without fault', (length) => {
+  const unit = fc.oneof(
+    wordSalad,
+    fc.constantFrom(' ', '1', '1-', '(', "'a ", '#a ', 'mon ', ', ', 'at 5 ', 'a.'),
+  );
+  fc.assert(
+    fc.property(unit, (text) => typeof parse(''.padEnd(length, text)).title === 'string'),
+    { ...RUNS, numRuns: 100 },
+  );
+});

@@ -1,0 +1,56 @@
+import { isComplete, type Surroundings } from '../text/surroundings';
+import { DETERMINERS, NUMBERED_THINGS, TASK_VERBS, TOPIC_WORDS, UNITS } from '../text/vocabulary';
+import { type Mention, namesDay } from './mention';
+
+export interface Wording {
+  words: string;
+  mentions: readonly Mention[];
+  first: Mention;
+  last: Mention;
+}
+
+// What follows "work on" is the work, even when it starts with a day: "work on Friday slides".
+const TAKES_ON = /^(?:work|working|focus|comments?|feedback|report|notes|based|decide|check)$/;
+// These can end a clause, but only a day that means nothing else may follow: "someone to go with tomorrow".
+const STRANDED = /^(?:at|with|like)$/;
+// "Check in 30 minutes before the flight" does not count from now.
+const OTHER_ORIGIN = /^(?:of|before|after|early|prior|ahead|ago)$/;
+
+const has = ({ mentions }: Wording, test: (mention: Mention) => unknown) => mentions.some(test);
+const meansNothingElse = (wording: Wording) => has(wording, ({ holds }) => holds === 'anywhere');
+
+/** Whether the last words count, measure or describe what comes next. */
+function leansOnNextWord({ words, first, last }: Wording, around: Surroundings): boolean {
+  const { next, endsPhrase, atStart } = around;
+  if (/\d$/.test(words) && (UNITS.has(next) || next === 'of')) return true;
+  if (last.isDistance && OTHER_ORIGIN.test(next)) return true;
+  if (last.isFigure && !last.tie && last.mayDescribe) return !endsPhrase;
+  // No line starts with a count: "Tomorrow at 9 dentist".
+  const opensLine = atStart && last.clock && (last !== first || /^(?:at |by |@)/.test(words));
+  return last.mayDescribe === true && !isComplete(around) && !opensLine;
+}
+
+/** Whether the word before makes it a thing, a topic or a label: "the 3pm", "from Monday", "part 1/2". */
+function leansOnPreviousWord(wording: Wording, { previous, endsPhrase }: Surroundings): boolean {
+  if (DETERMINERS.has(previous)) return !(meansNothingElse(wording) && endsPhrase);
+  if (STRANDED.test(previous)) return !meansNothingElse(wording);
+  return TOPIC_WORDS.has(previous) || (wording.first.mayBeLabel === true && NUMBERED_THINGS.has(previous));
+}
+
+function holdsInMidLine(wording: Wording, around: Surroundings): boolean {
+  if (meansNothingElse(wording)) return true;
+  // Between a verb and its object it describes the object: "Book 6am flight".
+  if (around.isSecondWord && TASK_VERBS.has(around.previous)) return false;
+  if (has(wording, ({ clock, holds }) => clock && (holds || has(wording, namesDay)))) return true;
+  return has(wording, ({ holds }) => holds) && (isComplete(around) || around.isSecondWord);
+}
+
+/** Whether words that could be a date or a time are one, where they stand. */
+export function fitsContext(wording: Wording, around: Surroundings): boolean {
+  const { tie } = wording.first;
+  if (leansOnNextWord(wording, around)) return false;
+  if (tie === 'loose') return around.endsPhrase;
+  if (tie) return around.endsPhrase || !(wording.words.startsWith('on ') && TAKES_ON.test(around.previous));
+  if (leansOnPreviousWord(wording, around)) return false;
+  return around.atStart || around.endsPhrase || holdsInMidLine(wording, around);
+}
