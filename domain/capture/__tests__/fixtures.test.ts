@@ -3,15 +3,8 @@ import { join } from 'node:path';
 
 import { parse, readCases } from './support';
 
-const UNSET = {
-  date: null,
-  time: null,
-  priority: 0,
-  category: null,
-  tags: [],
-  estimateMin: null,
-  reminderOffsetMin: null,
-};
+const EMPTY_FIELDS = ['date', 'time', 'category', 'estimateMin', 'reminderOffsetMin'];
+const UNSET = { priority: 0, tags: [], ...Object.fromEntries(EMPTY_FIELDS.map((field) => [field, null])) };
 
 function read({ text, zone, want, group, knownMiss, ...context }) {
   setTimeZone(zone);

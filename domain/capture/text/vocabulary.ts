@@ -8,7 +8,7 @@ export const MONTH =
 
 /** After one of these, words describe a thing: "the 3pm meeting", "my Friday shift". */
 export const DETERMINERS = words(`
-  a an the my our your his their its each any that those these which another other no one same
+  a an the my our your his their its each any that those these which another other no same
   first second third fourth`);
 
 /** A date after one of these is what the task is about, or is past: "notes from Monday". */
@@ -32,12 +32,15 @@ export const TASK_VERBS = words(`
   ring run schedule see sell send set share ship sign sort start stop study submit take talk tell text
   tidy try turn update upload vacuum visit walk wash watch water write`);
 
-/** A number after one of these is a label or a measure: "part 1/2", "ratio 16:10". */
+/** A whole number after one of these is its label: "chapter 3". */
 export const NUMBERED_THINGS = words(`
-  chapter chapters ch page pages pp part step section verse verses version v room size score scored
-  ratio scale aspect number no episode level question questions exercises problems unit figure fig slide
-  slides item grade rated rate pace under sub dilute mix pressure bp apt suite gate
-  socket wrench bit bolt bolts drill pipe`);
+  chapter ch page part step section version room number episode level question unit figure slide item
+  lab hw homework quiz assignment essay draft set sheet module lesson lecture week task`);
+
+/** Figures after one of these are a measure or a place in a text: "ratio 16:10", "part 1/5". */
+export const MEASURED_THINGS = words(`
+  ch pp part step verse verses version v size score scored ratio scale aspect episode rated pace under
+  sub dilute mix bp socket wrench bit bolt bolts pipe`);
 
 /** A number before one of these counts or measures: "Call May 3 times". */
 export const UNITS = words(`

@@ -35,8 +35,11 @@ const PERIOD = wholeWords(
 
 // The app cannot move a time between zones, and a wrong alert is worse than none.
 const OTHER_ZONE = /^ \(?(?:[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|ae[sd]t|eastern|pacific)\b/;
-const CITATION =
-  /\b(?:(?:read|study|memori[sz]e|recite|on) (?:\d )?(?!at |by )[a-z]+|[123] (?:john|peter|timothy|kings|samuel)|psalms?|proverbs|romans|genesis|exodus|isaiah|corinthians|ephesians|philippians|hebrews|acts|surah) $/;
+// Books of scripture, whose verses look like times. Those that are also first names need a verb or a number.
+const CITATION = new RegExp(
+  String.raw`\b(?:(?:read|study|memori[sz]e|recite|on|[123]) (?:matthew|mark|luke|john|james|peter|timothy|samuel|daniel|joshua|ruth|job|kings)` +
+    '|psalms?|proverbs|genesis|exodus|isaiah|jeremiah|acts|romans|corinthians|galatians|ephesians|philippians|hebrews|revelation|surah|quran) $',
+);
 
 // People meet on round minutes; "3:16" is more often a verse, a ratio or a result.
 const isOdd = (text: string, start: number, { minute, isBare }: Clock) =>
@@ -45,7 +48,7 @@ const isOdd = (text: string, start: number, { minute, isBare }: Clock) =>
 export function findRanges(text: string): Mention[] {
   return scan(text, RANGE, ([words, from, first, second, between, low, high], { start }): Reading | null => {
     // In "Chapter 3 - 5pm" the dash is only punctuation.
-    if (/^\d+ /.test(words) && NUMBERED_THINGS.has(wordBefore(text, start))) return null;
+    if (/^\d+ [-—] /.test(words) && NUMBERED_THINGS.has(wordBefore(text, start))) return null;
     const faces = [first ?? low ?? '', second ?? high ?? ''] as const;
     const clock = readRange(...faces);
     if (!clock) return null;

@@ -11,7 +11,7 @@ const connector = (words: string) =>
 
 const BEFORE_DAY = connector(`${DEADLINE}|(?:starting |is )?on|until|till?|for|starting|at|over|during`);
 const BEFORE_CLOCK = connector(
-  `(?:${DEADLINE}|(?:starting |is )?at|until|till?|after|for)(?: around| about| approx)?|around`,
+  `(?:${DEADLINE}|(?:starting |is )?at|until|till?|after|for|from)(?: around| about| approx)?|around`,
 );
 const DEADLINE_WORD = /\b(?:due|by|before|than)\b/;
 
@@ -20,18 +20,15 @@ const TAKES_NO_ON = /^(?:to|tm|2[dmn]|later|this (?:mor|aft|eve)|next (?:week|mo
 const TAKES_AT = /^(?:the |this |next )?(?:weekend|end |start |eo)/;
 const VERB_WITH_BY = /\b(?:drop|stop|swing|come|pop|pass|go) $/;
 // "Raise the font size by 2" and "keep the fridge at 3" give amounts.
-const AMOUNT_BY =
-  /\b(?:increase|decrease|reduce|raise|lower|cut|multiply|divide|extend|shorten|bump|shift|scale)\b/;
+const AMOUNT_BY = /\b(?:increase|decrease|reduce|lower|multiply|divide|extend|shorten|bump|prices?) /;
 const AMOUNT_AT =
-  /\b(?:keep|priced?|cap|capped|valued?|rated?)\b|\b(?:look|oven|thermostat|volume|stock|shares) $/;
+  /\b(?:priced|capped|valued|rated|look|stock|shares|(?:set|keep) .*(?:oven|fridge|thermostat|volume)) $|^price \w+s $/;
 const ENDS_IN_NUMBER = new RegExp(String.raw`(?:(\w+) )?\b(?:\d+|${HOUR_WORD}) $`);
-const COURSEWORK =
-  /^(?:lab|hw|homework|quiz|assignment|essay|draft|set|sheet|module|lesson|lecture|week|task)$/;
 
 /** "Print 5 by 7" is a size, but "Read chapter 5 by 7" has a deadline. */
 function endsInDimension(before: string): boolean {
   const [match, noun = ''] = ENDS_IN_NUMBER.exec(before) ?? [];
-  return match !== undefined && !NUMBERED_THINGS.has(noun) && !COURSEWORK.test(noun);
+  return match !== undefined && !NUMBERED_THINGS.has(noun);
 }
 
 /** Whether `found` belongs to the day after it, and not to the words `before` it. */
@@ -43,7 +40,7 @@ function tiesDay(found: string, before: string, words: string, { needs }: Mentio
 
 function tiesFigure(found: string, before: string): boolean {
   if (found === 'by ') return !AMOUNT_BY.test(before) && !endsInDimension(before);
-  return !/^(?:~|for|due:? $)/.test(found) && !AMOUNT_AT.test(before);
+  return !/^(?:~|for|from|due:? $)/.test(found) && !AMOUNT_AT.test(before);
 }
 
 function connectorOf(text: string, mention: Mention): string {
@@ -66,5 +63,8 @@ function tieOf(words: string): Tie {
 export function withConnector(text: string, mention: Mention): Mention {
   if (isPeriodOnly(mention)) return mention;
   const words = connectorOf(text, mention);
-  return words === '' ? mention : { ...mention, start: mention.start - words.length, tie: tieOf(words) };
+  if (words === '') return mention;
+  // "Thursday from 6pm" is a time, but "voicemail from 6pm" is past.
+  const needs = words.startsWith('from') ? 'day' : mention.needs;
+  return { ...mention, start: mention.start - words.length, tie: tieOf(words), needs };
 }

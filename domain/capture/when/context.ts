@@ -1,5 +1,5 @@
 import { isComplete, type Surroundings } from '../text/surroundings';
-import { DETERMINERS, NUMBERED_THINGS, TASK_VERBS, TOPIC_WORDS, UNITS } from '../text/vocabulary';
+import { DETERMINERS, MEASURED_THINGS, TASK_VERBS, TOPIC_WORDS, UNITS } from '../text/vocabulary';
 import { type Mention, namesDay } from './mention';
 
 export interface Wording {
@@ -11,10 +11,12 @@ export interface Wording {
 
 // What follows "work on" is the work, even when it starts with a day: "work on Friday slides".
 const TAKES_ON = /^(?:work|working|focus|comments?|feedback|report|notes|based|decide|check)$/;
+// The "in" of "put in two weeks" is the verb's.
+const TAKES_IN = /^(?:put|turn|hand|fill|plug|trade|log|clock|invest)$/;
 // These can end a clause, but only a day that means nothing else may follow: "someone to go with tomorrow".
 const STRANDED = /^(?:at|with|like)$/;
 // "Check in 30 minutes before the flight" does not count from now.
-const OTHER_ORIGIN = /^(?:of|before|after|early|prior|ahead|ago)$/;
+const OTHER_ORIGIN = /^(?:of|before|after|early|prior|ahead|ago|notice)$/;
 
 const has = ({ mentions }: Wording, test: (mention: Mention) => unknown) => mentions.some(test);
 const meansNothingElse = (wording: Wording) => has(wording, ({ holds }) => holds === 'anywhere');
@@ -32,9 +34,9 @@ function leansOnNextWord({ words, first, last }: Wording, around: Surroundings):
 
 /** Whether the word before makes it a thing, a topic or a label: "the 3pm", "from Monday", "part 1/2". */
 function leansOnPreviousWord(wording: Wording, { previous, endsPhrase }: Surroundings): boolean {
-  if (DETERMINERS.has(previous)) return !(meansNothingElse(wording) && endsPhrase);
+  if (DETERMINERS.has(previous)) return !(wording.first.holds === 'anywhere' && endsPhrase);
   if (STRANDED.test(previous)) return !meansNothingElse(wording);
-  return TOPIC_WORDS.has(previous) || (wording.first.mayBeLabel === true && NUMBERED_THINGS.has(previous));
+  return TOPIC_WORDS.has(previous) || (wording.first.mayBeLabel === true && MEASURED_THINGS.has(previous));
 }
 
 function holdsInMidLine(wording: Wording, around: Surroundings): boolean {
@@ -49,6 +51,7 @@ function holdsInMidLine(wording: Wording, around: Surroundings): boolean {
 export function fitsContext(wording: Wording, around: Surroundings): boolean {
   const { tie } = wording.first;
   if (leansOnNextWord(wording, around)) return false;
+  if (wording.first.isDistance && TAKES_IN.test(around.previous)) return false;
   if (tie === 'loose') return around.endsPhrase;
   if (tie) return around.endsPhrase || !(wording.words.startsWith('on ') && TAKES_ON.test(around.previous));
   if (leansOnPreviousWord(wording, around)) return false;

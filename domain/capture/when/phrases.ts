@@ -64,8 +64,9 @@ function toPhrase(text: string, mentions: Mention[]): Phrase[] {
 function readingsOf(group: Mention[]): Mention[][] {
   const last = group[group.length - 1];
   if (!last || group.length === 1) return [group];
-  // "tomorrow at 3 shops" still has its day, and "notes from Monday by 5pm" its deadline.
-  return [group, last.mayDescribe ? group.slice(0, -1) : [], last.tie === 'deadline' ? [last] : []];
+  // "tomorrow at 3 shops" and "my 3pm tomorrow" still have a day, and "notes from Monday by 5pm" a deadline.
+  const lastStandsAlone = last.tie === 'deadline' || last.holds === 'anywhere';
+  return [group, last.mayDescribe ? group.slice(0, -1) : [], lastStandsAlone ? [last] : []];
 }
 
 /** "today or tomorrow" and "Jan 20 to Jan 22" name no one day. */

@@ -31,7 +31,7 @@ const lastOfMonth = (today: Date, monthsOn: number) =>
 
 function after(day: Date, count = '', unit = ''): Reading | null {
   const amount = countOf(count);
-  if (!Number.isInteger(amount) || amount > 999) return null;
+  if (!Number.isInteger(amount) || amount < 1 || amount > 999) return null;
   const months = { m: 1, y: 12 }[unit.charAt(0)];
   const days = { w: 7, f: 14 }[unit.charAt(0)] ?? 1;
   return {
@@ -55,6 +55,11 @@ const RULES: readonly Rule[] = [
       const weekday = from ?? on;
       return after(weekday ? upcoming(today, weekday) : addDays(today, tomorrow ? 1 : 0), count, unit);
     },
+  ],
+  [
+    `in (${COUNT})weeks?,? on (${WEEKDAY})`,
+    ([count = '', weekday = ''], today) =>
+      after(addDays(today, weekdayIndex(weekday) - weekdayOf(today)), count, 'weeks'),
   ],
   [
     `(?:in|within) (?:about )?${STRETCH}(?:(?:'s|')? time)?`,

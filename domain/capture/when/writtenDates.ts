@@ -9,9 +9,14 @@ import type { Mention } from './mention';
 const HAS_MONTH = new RegExp(String.raw`(?<![a-z])${MONTH}(?![a-z])`);
 const THE_AFTER_MONTH = new RegExp(String.raw`(?<=\b${MONTH} )the(?= )`, 'g');
 const PREFIX = new RegExp(String.raw`(?:\b(?:this |next )?(${WEEKDAY})\.?,? )?(?:\bthe )?$`);
+const ORDINAL_FIRST = /^(?:\d+(?:st|nd|rd|th)|[a-z-]+ of) /;
 const ORDINAL_WITHOUT_OF = new RegExp(`^[a-z -]+(?<! of) ${MONTH}(?![a-z])`);
+const SPACED_RANGE_END = /^ - \d\d?(?:st|nd|rd|th)?(?:$|[,.]? (?![a-z]+s\b))/;
 // chrono takes any number after a date for its year, even in "Jan 20, 15 guests".
 const FALSE_YEAR = /(?<=[a-z.] *\d\d?(?:st|nd|rd|th)?|[a-z]\.?)(?:, ?| )(?!(?:19|20)\d\d$)\d+[a-z ]*$/;
+// chrono knows a day and month only with a slash. "14.2." and "on 14.02" are dates, but "by 14.10" is a time.
+const DOTTED_DAY =
+  /\b(?<!\.)\d\d?\.\d\d?(?=\.(?!\w))(?<!at \S+)|(?<=\b(?:on|due|by) )\d\d?\.(?:0\d|1[0-2])\b(?!\.\d)(?<!by \S+[05])/g;
 // Everyday fractions, and numbers that are names.
 const RARELY_A_DATE = /^(?:1\/2|[12]\/3|[13]\/4|[1357]\/8|24\/7|[79]\/11)$/;
 
@@ -43,15 +48,15 @@ function findNamedMonths(text: string, today: Date): Mention[] {
     const hasYear = words === whole && result.start.isCertain('year');
     const isSpelled = !/\d/.test(words);
     const span = { start, end: start + words.replace(/\.$/, '').length };
-    return [
-      { ...span, ...read(result, today, hasYear), mayBeLabel: /^\d+ /.test(words), mayDescribe: isSpelled },
-    ];
+    if (/\d$/.test(words) && SPACED_RANGE_END.test(text.slice(span.end)))
+      return [{ ...span, isUnusable: true }];
+    return [{ ...span, ...read(result, today, hasYear), mayDescribe: isSpelled }];
   };
   const monthFirst = readers.monthThenDay().parse(plain, today).flatMap(toMention);
   const dayFirst = readers.dayThenMonth().parse(plain, today).flatMap(toMention);
   // Where both fit, "chapter 3 Jan 20" is the 20th, but "3rd Jan 20 guests" is the 3rd.
-  const plainNumber = dayFirst.filter(({ mayBeLabel }) => mayBeLabel);
-  return [...dayFirst.filter(({ mayBeLabel }) => !mayBeLabel), ...monthFirst, ...plainNumber];
+  const isOrdinal = ({ start, end }: Span) => ORDINAL_FIRST.test(text.slice(start, end));
+  return [...dayFirst.filter(isOrdinal), ...monthFirst, ...dayFirst.filter((one) => !isOrdinal(one))];
 }
 
 function findYearFirst(text: string, today: Date): Mention[] {
@@ -67,10 +72,10 @@ function findYearFirst(text: string, today: Date): Mention[] {
 }
 
 function findNumeric(text: string, today: Date, locale: string): Mention[] {
-  if (!/\d\/\d|\d[.-]\d+[.-]/.test(text)) return [];
+  if (!/\d[/.-]\d/.test(text)) return [];
   const dayFirst = isDayFirst(locale);
-  // German and Nordic dates end in a dot, "14.2.", which chrono knows only with slashes.
-  const slashed = dayFirst ? text.replace(/\b(?<!\.)(\d\d?)\.(\d\d?)(?=\.(?!\w))/g, '$1/$2') : text;
+  const slashed =
+    dayFirst && !locale.startsWith('en') ? text.replace(DOTTED_DAY, (day) => day.replace('.', '/')) : text;
   const reader = dayFirst ? readers.numericDayFirst() : readers.numericMonthFirst();
   return reader.parse(slashed, today).map((result) => {
     const span = spanOf(result);
@@ -98,7 +103,7 @@ export function findWrittenDates(text: string, today: Date, locale: string): Men
       const start = mention.start - prefix.length;
       if (weekday) return { ...mention, start, needs: undefined, mayBeLabel: false };
       // In "the 3rd of March" the article belongs to the date; in "the March 3 invoice" it does not.
-      const isOrdinal = /^(?:\d+[a-z]{2}|[a-z-]+ of) /.test(text.slice(mention.start, mention.end));
+      const isOrdinal = ORDINAL_FIRST.test(text.slice(mention.start, mention.end));
       return isOrdinal && prefix ? { ...mention, start, mayDescribe: true } : mention;
     });
 }
