@@ -1,0 +1,1 @@
+export const SAVE_FAILED = "Couldn't save, try again";

@@ -1,0 +1,4 @@
+// Reanimated skips its animations by itself when the system asks for reduced motion.
+export const SPRING = { duration: 200, dampingRatio: 0.85 } as const;
+export const LEAVE_MS = 140;
+export const GLIDE_MS = 200;

@@ -1,0 +1,134 @@
+import { type ClockTime, DAY_MINUTES, type Day, MINUTE_MS } from '../days';
+import {
+  clockTimeAt,
+  clockTimeOf,
+  dayOf,
+  daysBetween,
+  instantAt,
+  minuteOfDay,
+  minutesOf,
+  shiftDay,
+} from '../days';
+import type { BlockKind, Recurrence, Task, TimeBlock } from '../records';
+import { toStamp } from '../stamps';
+import { dueOf } from '../tasks/due';
+import {
+  LIMITS,
+  type Problem,
+  blockLengthProblem,
+  tidyLine,
+  titleProblem,
+  weekdaysProblem,
+} from '../validation';
+import { type Occurrence, seriesClock, seriesFrom } from './recurrence';
+
+export interface BlockSpan {
+  startDay: Day;
+  startTime: ClockTime;
+  endDay: Day;
+  endTime: ClockTime;
+}
+
+export interface BlockDraft extends BlockSpan {
+  title: string;
+  kind: BlockKind;
+  taskId: string | null;
+  recurrence: Recurrence | null;
+  reminderOffsetMin: number | null;
+}
+
+export const KIND_NAMES: Record<BlockKind, string> = {
+  focus: 'Focus',
+  meeting: 'Meeting',
+  break: 'Break',
+  routine: 'Routine',
+  other: 'Other',
+};
+
+const USUAL_LENGTH = 60;
+
+/** Minutes on the wall clock. */
+export const lengthOf = ({ startDay, startTime, endDay, endTime }: BlockSpan) =>
+  daysBetween(startDay, endDay) * DAY_MINUTES + minutesOf(endTime) - minutesOf(startTime);
+
+/** `from` and the end may lie outside `day`. */
+export function spanAt(day: Day, from: number, length: number): BlockSpan {
+  const dayAt = (minutes: number) => shiftDay(day, Math.floor(minutes / DAY_MINUTES));
+  const timeAt = (minutes: number) => clockTimeAt(((minutes % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES);
+  return {
+    startDay: dayAt(from),
+    startTime: timeAt(from),
+    endDay: dayAt(from + length),
+    endTime: timeAt(from + length),
+  };
+}
+
+/** Moving the start takes the end along. */
+export function withStart(span: BlockSpan, day: Day, time: ClockTime): BlockSpan {
+  const length = lengthOf(span);
+  return spanAt(day, minutesOf(time), length > 0 ? length : USUAL_LENGTH);
+}
+
+/** Without a start, a block begins at the next half hour, or in time to finish a task that is due later. */
+export function newBlockDraft(
+  now: number,
+  { start, task, title }: { start?: number; task?: Task; title?: string },
+): BlockDraft {
+  const { min, max } = LIMITS.blockMin;
+  const length = Math.min(max, Math.max(min, task?.estimateMin || USUAL_LENGTH));
+  const nextHalfHour = instantAt(dayOf(now), Math.ceil((minuteOfDay(now) + 1) / 30) * 30);
+  const due = task ? dueOf(task) : null;
+  const forTask =
+    due === null ? 0 : due.instant === null ? instantAt(due.day, 9 * 60) : due.instant - length * MINUTE_MS;
+  const begins = start ?? Math.max(nextHalfHour, forTask);
+  return {
+    title: task?.title ?? title ?? '',
+    kind: 'focus',
+    ...spanAt(dayOf(begins), minuteOfDay(begins), length),
+    taskId: task?.id ?? null,
+    recurrence: null,
+    reminderOffsetMin: null,
+  };
+}
+
+export function draftOfOccurrence({ block, day, start, end }: Occurrence): BlockDraft {
+  const { title, kind, taskId, recurrence, reminderOffsetMin } = block;
+  const { from, length } = seriesClock(block);
+  const span = recurrence
+    ? spanAt(day, from, length)
+    : { startDay: day, startTime: clockTimeOf(start), endDay: dayOf(end), endTime: clockTimeOf(end) };
+  return { title, kind, ...span, taskId, recurrence, reminderOffsetMin };
+}
+
+export function blockOfDraft(id: string, draft: BlockDraft, exceptions: Day[] = []): TimeBlock {
+  const { title, kind, taskId, recurrence, reminderOffsetMin } = draft;
+  const write = (day: Day, time: ClockTime) => {
+    const stamp = toStamp(instantAt(day, minutesOf(time)));
+    // A series keeps the time that was asked for, even if its first day skips that hour.
+    return recurrence ? `${day}T${time}${stamp.slice(16)}` : stamp;
+  };
+  const [start, end] = [write(draft.startDay, draft.startTime), write(draft.endDay, draft.endTime)];
+  return { id, title: tidyLine(title), kind, start, end, taskId, recurrence, exceptions, reminderOffsetMin };
+}
+
+export const minutesOfBlock = (block: TimeBlock) =>
+  block.recurrence
+    ? seriesClock(block).length
+    : (Date.parse(block.end) - Date.parse(block.start)) / MINUTE_MS;
+
+function untilProblem(block: TimeBlock): Problem {
+  if (!block.recurrence?.until) return null;
+  const [first] = seriesFrom(block, block.recurrence, seriesClock(block).firstDay);
+  return first ? null : 'The repeat ends before its first day';
+}
+
+export function blockProblems(draft: BlockDraft) {
+  const block = blockOfDraft('', draft);
+  const days = draft.recurrence?.freq === 'weekly' ? weekdaysProblem(draft.recurrence.days) : null;
+  return {
+    title: titleProblem(draft.title),
+    length: blockLengthProblem(minutesOfBlock(block)),
+    days,
+    until: days ? null : untilProblem(block),
+  };
+}

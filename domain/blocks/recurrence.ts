@@ -1,0 +1,84 @@
+import {
+  DAY_MINUTES,
+  type Day,
+  type DayRange,
+  EVERY_WEEKDAY,
+  MINUTE_MS,
+  dayOf,
+  daysBetween,
+  instantAt,
+  minutesOf,
+  shiftDay,
+  weekdayOf,
+} from '../days';
+import type { Recurrence, TimeBlock } from '../records';
+import { instantOf, mayFallIn, wallClockOf } from '../stamps';
+
+/** One appearance of a block. `day` is the day on which it starts. */
+export interface Occurrence {
+  block: TimeBlock;
+  day: Day;
+  start: number;
+  end: number;
+}
+
+export function weekdaysOf({ freq, days }: Recurrence): readonly number[] {
+  if (freq === 'weekly') return days;
+  return freq === 'daily' ? EVERY_WEEKDAY : [1, 2, 3, 4, 5];
+}
+
+/** A series goes by the wall clock that it was written in, so it stays at 08:00 across clock changes and zones. */
+export function seriesClock(block: TimeBlock) {
+  const start = wallClockOf(block.start);
+  const end = wallClockOf(block.end);
+  const from = minutesOf(start.time);
+  const extraDays = start.day === end.day ? 0 : daysBetween(start.day, end.day);
+  return { firstDay: start.day, from, length: extraDays * DAY_MINUTES + minutesOf(end.time) - from };
+}
+
+export function singleOccurrence(block: TimeBlock): Occurrence {
+  const start = instantOf(block.start);
+  return { block, day: dayOf(start), start, end: instantOf(block.end) };
+}
+
+export function occurrenceOn(block: TimeBlock, day: Day): Occurrence {
+  if (block.recurrence === null) return singleOccurrence(block);
+  const { from, length } = seriesClock(block);
+  const start = instantAt(day, from);
+  const end = instantAt(day, from + length);
+  // The hour that spring skips can swallow a short block; it then runs its length after the change.
+  return { block, day, start, end: end > start ? end : start + length * MINUTE_MS };
+}
+
+/** The occurrences of a series that start from `first` on, in order. It may be endless. */
+export function* seriesFrom(
+  block: TimeBlock,
+  recurrence: Recurrence,
+  first: Day,
+  last?: Day,
+): Generator<Occurrence> {
+  const weekdays = weekdaysOf(recurrence);
+  const firstDay = wallClockOf(block.start).day;
+  const hasEnded = (day: Day) =>
+    (last !== undefined && day > last) || (recurrence.until !== null && day > recurrence.until);
+  if (weekdays.length === 0) return;
+  for (let day = first > firstDay ? first : firstDay; !hasEnded(day); day = shiftDay(day, 1)) {
+    if (weekdays.includes(weekdayOf(day)) && !block.exceptions.includes(day)) yield occurrenceOn(block, day);
+  }
+}
+
+/** Every occurrence that touches the range, earliest first. */
+export function occurrencesIn(blocks: readonly TimeBlock[], { first, last }: DayRange): Occurrence[] {
+  const eve = shiftDay(first, -1);
+  const mayStartNear = mayFallIn({ first: eve, last });
+  const found: Occurrence[] = [];
+  for (const block of blocks) {
+    if (block.recurrence !== null) found.push(...seriesFrom(block, block.recurrence, eve, last));
+    else if (mayStartNear(block.start)) found.push(singleOccurrence(block));
+  }
+  const opens = instantAt(first);
+  const closes = instantAt(last, DAY_MINUTES);
+  return found
+    .filter(({ start, end }) => start < closes && end > opens)
+    .sort((a, b) => a.start - b.start || b.end - a.end);
+}

@@ -1,0 +1,64 @@
+import { SWATCHES } from '@/constants/colours';
+import { type Changes, unlink } from './changes';
+import type { Category, Data, Tag } from './records';
+import { type Problem, labelNameProblem, tidyLine } from './validation';
+
+/** Categories and tags. Both are unique by name, whatever the letter case. */
+export type LabelKind = 'categories' | 'tags';
+export const LABEL_NOUNS = { categories: 'category', tags: 'tag' } as const;
+
+/** People type the sign that the app shows in front of a name. */
+export const tidyLabelName = (name: string) => tidyLine(name.replace(/^\s*[#@]/, ''));
+export const labelKey = (name: string) => tidyLine(name).normalize('NFC').toLowerCase();
+export const isSameName = (one: string, other: string) => labelKey(one) === labelKey(other);
+
+export const withoutRepeats = (names: readonly string[]) =>
+  names.filter((name, index) => names.findIndex((other) => isSameName(name, other)) === index);
+
+export function findLabel<T extends Tag>(labels: readonly T[], name: string): T | undefined {
+  const key = labelKey(name);
+  return labels.find((label) => labelKey(label.name) === key);
+}
+
+export function newLabelProblem(kind: LabelKind, typed: string, takenNames: readonly string[]): Problem {
+  const name = tidyLabelName(typed);
+  const taken = takenNames.find((other) => isSameName(other, name));
+  return labelNameProblem(name) ?? (taken ? `A ${LABEL_NOUNS[kind]} named “${taken}” already exists` : null);
+}
+
+/** Turns names into ids, and collects the categories and tags that must be created for them. */
+export function labelResolver(data: Pick<Data, LabelKind>, newId: () => string) {
+  const categories: Category[] = [];
+  const tags: Tag[] = [];
+  const colours = Object.values(SWATCHES);
+
+  function resolve<T extends Tag>(existing: T[], created: T[], name: string, complete: (label: Tag) => T) {
+    const found = findLabel(existing, name) ?? findLabel(created, name);
+    if (found) return found.id;
+    const id = newId();
+    created.push(complete({ id, name }));
+    return id;
+  }
+  const withNextColour = (label: Tag): Category => ({
+    ...label,
+    colour: colours[(data.categories.length + categories.length) % colours.length] ?? SWATCHES.Indigo,
+  });
+
+  return {
+    categoryId: (name: string) => resolve(data.categories, categories, name, withNextColour),
+    tagId: (name: string) => resolve(data.tags, tags, name, (label) => label),
+    changes: (): Changes => ({ categories: { put: categories }, tags: { put: tags } }),
+  };
+}
+
+export const renameLabel = (kind: LabelKind, id: string, name: string): Changes => ({
+  [kind]: { patch: [{ id, name: tidyLabelName(name) }] },
+});
+
+export function deleteLabel({ tasks }: Data, kind: LabelKind, id: string): Changes {
+  if (kind === 'categories') return { categories: { remove: [id] }, tasks: unlink(tasks, 'categoryId', id) };
+  const patch = tasks
+    .filter((task) => task.tagIds.includes(id))
+    .map((task) => ({ id: task.id, tagIds: task.tagIds.filter((tagId) => tagId !== id) }));
+  return { tags: { remove: [id] }, tasks: { patch } };
+}

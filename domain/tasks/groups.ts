@@ -1,0 +1,63 @@
+import type { Day } from '../days';
+import type { Task } from '../records';
+import { instantOf } from '../stamps';
+import { dueOf } from './due';
+
+export interface OpenGroups {
+  overdue: Task[];
+  today: Task[];
+  upcoming: Task[];
+  undated: Task[];
+}
+
+interface Placing {
+  task: Task;
+  /** Empty for a task with no date. */
+  day: Day | '';
+  /** All-day tasks come before timed ones. */
+  instant: number;
+  createdAt: number;
+}
+
+// Records never change in place, and the app restarts in a new zone, so a task's dates are parsed once.
+const placings = new WeakMap<Task, Placing>();
+
+function placingOf(task: Task): Placing {
+  let placing = placings.get(task);
+  if (!placing) {
+    const due = dueOf(task);
+    placing = {
+      task,
+      day: due?.day ?? '',
+      instant: due?.instant ?? -1e15,
+      createdAt: instantOf(task.createdAt),
+    };
+    placings.set(task, placing);
+  }
+  return placing;
+}
+
+export const dueDayOf = (task: Task) => placingOf(task).day || null;
+
+function inListOrder(a: Placing, b: Placing): number {
+  if (a.day !== b.day) return a.day < b.day ? -1 : 1;
+  return a.instant - b.instant || b.task.priority - a.task.priority || a.createdAt - b.createdAt;
+}
+
+export function groupOpenTasks(tasks: readonly Task[], today: Day): OpenGroups {
+  const groups: OpenGroups = { overdue: [], today: [], upcoming: [], undated: [] };
+  const open = tasks.filter((task) => task.status === 'open');
+  for (const { task, day } of open.map(placingOf).sort(inListOrder)) {
+    groups[day === '' ? 'undated' : day < today ? 'overdue' : day === today ? 'today' : 'upcoming'].push(
+      task,
+    );
+  }
+  return groups;
+}
+
+export function newestDoneFirst(tasks: readonly Task[]): Task[] {
+  return tasks
+    .map((task) => ({ task, doneAt: instantOf(task.completedAt ?? task.updatedAt) }))
+    .sort((a, b) => b.doneAt - a.doneAt)
+    .map(({ task }) => task);
+}
