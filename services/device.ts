@@ -1,0 +1,21 @@
+import { createAlertScheduler } from './alerts/scheduler';
+import { now } from './clock';
+import { haptics } from './haptics';
+import { newId } from './ids';
+import { onForeground } from './lifecycle';
+import { format, timeZone } from './locale';
+import { createKeyValueStore } from './storage/keyValueStore';
+import { restartApp } from './system';
+import type { Services } from './types';
+
+export const deviceServices = (): Services => ({
+  storage: createKeyValueStore(),
+  alerts: createAlertScheduler(),
+  format,
+  haptics,
+  now,
+  newId,
+  timeZone,
+  restartApp,
+  onForeground,
+});

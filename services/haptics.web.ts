@@ -1,0 +1,2 @@
+/** A browser's buzz is too coarse to stand in for a tap. */
+export const haptics = { tick: () => undefined, success: () => undefined };

@@ -1,0 +1,33 @@
+import { type PayloadAction, createAction, createSlice } from '@reduxjs/toolkit';
+import type { AlertOwner } from '@/domain/alerts/types';
+import type { Permission } from '@/services/alerts/types';
+
+export interface AlertHealth {
+  /** Null until the device has been asked. */
+  permission: Permission | null;
+  hasFailed: boolean;
+  /** When the next alert should ring, whether or not it can. */
+  nextFireAt: number | null;
+}
+
+interface AlertsState extends AlertHealth {
+  /** The owner of a tapped notification, until the app has gone there. */
+  toOpen: (AlertOwner & { occurrence: string }) | null;
+}
+
+const initialState: AlertsState = { permission: null, hasFailed: false, nextFireAt: null, toOpen: null };
+
+export const alertsSlice = createSlice({
+  name: 'alerts',
+  initialState,
+  reducers: {
+    alertsChecked: (state, { payload }: PayloadAction<Partial<AlertHealth>>) =>
+      void Object.assign(state, payload),
+    alertOpeningSet: (state, { payload }: PayloadAction<AlertsState['toOpen']>) =>
+      void (state.toOpen = payload),
+  },
+});
+
+export const { alertsChecked, alertOpeningSet } = alertsSlice.actions;
+export const permissionWanted = createAction('alerts/permissionWanted');
+export const alertRefreshWanted = createAction('alerts/refreshWanted');

@@ -1,0 +1,46 @@
+import { type TextFile, writeExport } from '@/domain/backup/writeExport';
+import { dayOf } from '@/domain/days';
+import { EMPTY_USER_DATA, type UserData } from '@/domain/records';
+import { NO_FILTERS } from '@/domain/tasks/search';
+import { BLANK_ENTRY, captureSet } from './capture';
+import { type Saving, saveForm } from './saving';
+import type { AppThunk } from './state';
+import { taskFiltersSet } from './taskFilters';
+
+export const exportData =
+  (): AppThunk<TextFile> =>
+  (_dispatch, getState, { now }) =>
+    writeExport(getState().data, now());
+
+/** One write, so a kill leaves all of the old data or all of the new. */
+export const replaceData =
+  (data: UserData): Saving =>
+  async (dispatch) => {
+    const isSaved = await dispatch(saveForm({ replace: { ...data, scheduledAlerts: [] } }));
+    if (isSaved) {
+      dispatch(taskFiltersSet(NO_FILTERS));
+      dispatch(captureSet(BLANK_ENTRY));
+    }
+    return isSaved;
+  };
+
+export const deleteAllData = () => replaceData(EMPTY_USER_DATA);
+
+export const retryLoad =
+  (): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, { saver }) =>
+    saver.load();
+
+export const startOver =
+  (): AppThunk<Promise<void>> =>
+  (_dispatch, _getState, { saver }) =>
+    saver.startOver();
+
+/** For a store that will not load: its rows exactly as they are. */
+export const exportStoredBytes =
+  (): AppThunk<Promise<TextFile>> =>
+  async (_dispatch, _getState, { saver, now }) => {
+    const rows = await saver.dump();
+    if (Object.values(rows).every((row) => row === null)) throw new Error('Nothing could be read');
+    return { name: `planner-stored-${dayOf(now())}.json`, text: JSON.stringify(rows) };
+  };

@@ -1,0 +1,18 @@
+import type { SagaIterator } from 'redux-saga';
+import { call, put, takeLeading } from 'redux-saga/effects';
+import { alertRefreshWanted, alertsChecked, permissionWanted } from '../alerts';
+import { saveQuietly } from '../saving';
+import type { Context } from '../state';
+import { run } from './effects';
+
+export function* watchPermissionRequests({ alerts }: Context): SagaIterator {
+  yield takeLeading(permissionWanted, function* (): SagaIterator {
+    try {
+      yield put(alertsChecked({ permission: yield call(() => alerts.requestPermission()) }));
+    } catch {
+      yield put(alertsChecked({ hasFailed: true }));
+    }
+    // Once written, this settles the data, and the reconciler runs.
+    if (!(yield run(saveQuietly({ device: { permissionAsked: true } })))) yield put(alertRefreshWanted());
+  });
+}

@@ -1,0 +1,41 @@
+import type { SagaIterator } from 'redux-saga';
+import { call } from 'redux-saga/effects';
+import { findById } from '@/domain/records';
+import { setTaskDone, snoozeTask } from '@/domain/tasks/edits';
+import type { AlertResponse } from '@/services/alerts/types';
+import { alertOpeningSet } from '../alerts';
+import { saveQuietly, saveUndoable } from '../saving';
+import type { AppThunk, Context } from '../state';
+import { forEachEvent, run } from './effects';
+
+const RESPONSES_REMEMBERED = 20;
+
+/** The tap is noted in the same write as its effect, so it is neither lost nor acted on twice. */
+const respond =
+  ({ key, action, alert }: AlertResponse): AppThunk<Promise<unknown>> =>
+  async (dispatch, getState, { now }) => {
+    const { tasks, device } = getState().data;
+    if (device.handledResponses.includes(key)) return;
+    const noted = {
+      device: { handledResponses: [...device.handledResponses, key].slice(-RESPONSES_REMEMBERED) },
+    };
+    const task = findById(tasks, alert.ownerId);
+    if (action === 'open') dispatch(alertOpeningSet(alert));
+    if (action === 'open' || task?.status !== 'open') return dispatch(saveQuietly(noted));
+
+    const [changes, verb] =
+      action === 'done'
+        ? [setTaskDone(task.id, true, now()), 'Done']
+        : [snoozeTask(task.id, now()), 'Snoozed'];
+    return dispatch(saveUndoable({ ...changes, ...noted }, { label: `${verb}: “${task.title}”` }));
+  };
+
+export function* watchResponses({ alerts }: Context): SagaIterator {
+  yield call(
+    forEachEvent<AlertResponse>,
+    (listener) => alerts.onResponse(listener),
+    function* (response): SagaIterator {
+      yield run(respond(response));
+    },
+  );
+}

@@ -1,0 +1,25 @@
+import { type ThunkAction, type ThunkDispatch, type UnknownAction, combineSlices } from '@reduxjs/toolkit';
+import type { Services } from '@/services/types';
+import { alertsSlice } from './alerts';
+import { captureSlice } from './capture';
+import { clockSlice } from './clock';
+import { dataReducer } from './data';
+import { loadingSlice } from './loading';
+import { noticesSlice } from './notices';
+import type { Saver } from './persistence/saver';
+import { taskFiltersSlice } from './taskFilters';
+
+export const rootReducer = combineSlices(
+  { data: dataReducer },
+  loadingSlice,
+  clockSlice,
+  noticesSlice,
+  alertsSlice,
+  taskFiltersSlice,
+  captureSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type Context = Services & { saver: Saver };
+export type AppDispatch = ThunkDispatch<RootState, Context, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>;

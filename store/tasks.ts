@@ -1,0 +1,43 @@
+import { type Day, dayOf } from '@/domain/days';
+import { countOf } from '@/domain/format';
+import { type Task, findById } from '@/domain/records';
+import { type TaskDraft, createTasks } from '@/domain/tasks/draft';
+import { deleteTask, moveTasks, setTaskDone } from '@/domain/tasks/edits';
+import { type Saving, saveUndoable } from './saving';
+
+const nameOf = (tasks: readonly { title: string }[]) =>
+  tasks.length === 1 ? `“${tasks[0]?.title}”` : countOf(tasks.length, 'task');
+
+export const markTask =
+  (id: string, isDone: boolean): Saving =>
+  async (dispatch, getState, { now, haptics }) => {
+    const task = findById(getState().data.tasks, id);
+    if (!task || (task.status === 'done') === isDone) return true;
+    if (isDone) haptics.success();
+    const label = `${isDone ? 'Done' : 'Reopened'}: ${nameOf([task])}`;
+    return dispatch(
+      saveUndoable(setTaskDone(id, isDone, now()), { label, goalId: isDone ? task.goalId : null }),
+    );
+  };
+
+export const rescheduleTasks =
+  (tasks: readonly Task[], day: Day | null): Saving =>
+  (dispatch, _getState, { now, format }) => {
+    const label = `Moved to ${day === null ? 'No date' : format.relativeDay(day, dayOf(now()))}: ${nameOf(tasks)}`;
+    return dispatch(saveUndoable(moveTasks(tasks, day, now()), { label }));
+  };
+
+export const removeTask = (task: Task): Saving =>
+  saveUndoable((data) => deleteTask(data, task.id), { label: `Deleted: ${nameOf([task])}` });
+
+export const addTasks =
+  (drafts: readonly TaskDraft[]): Saving =>
+  (dispatch, _getState, { now, format }) => {
+    const [day = null, ...otherDays] = new Set(drafts.map((draft) => draft.day));
+    const place =
+      otherDays.length > 0 ? 'Tasks' : day === null ? 'No date' : format.relativeDay(day, dayOf(now()));
+    const label = `Added to ${place}: ${nameOf(drafts)}`;
+    return dispatch(
+      saveUndoable((data, moment) => createTasks(data, drafts, moment), { label, waitsForWrite: true }),
+    );
+  };
