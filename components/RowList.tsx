@@ -1,0 +1,75 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, createContext, useContext, useEffect, useRef, useState } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { GUTTER } from '@/constants/layout';
+import { GLIDE_MS } from '@/constants/motion';
+import { useClearance } from '@/hooks/useClearance';
+
+interface Props<Row> {
+  rows: readonly Row[];
+  renderRow(row: Row): ReactElement | null;
+  header?: ReactElement;
+  empty?: ReactElement;
+  /** When this changes, the rows are other content: the list goes to its top, and nothing glides. */
+  contentKey?: string;
+}
+
+const GLIDING = {
+  transitionProperty: 'top',
+  transitionDuration: GLIDE_MS,
+  transitionTimingFunction: 'ease-out',
+} as const;
+/** More rows than this coming or going at once are a new list, not a move. */
+const MOST_GLIDING_ROWS = 3;
+const GlideContext = createContext(false);
+
+function Cell({ style, index: _index, ...props }: ViewProps & { index: number; ref?: Ref<Animated.View> }) {
+  return <Animated.View {...props} style={[style, useContext(GlideContext) && GLIDING]} />;
+}
+
+const keyOf = (row: { key: string }) => row.key;
+const typeOf = (row: { type: string }) => row.type;
+
+/** A virtual list whose rows glide to close or open the gap when one leaves or comes back. */
+export function RowList<Row extends { key: string; type: string }>({
+  rows,
+  renderRow,
+  header,
+  empty,
+  contentKey,
+}: Props<Row>) {
+  const list = useRef<FlashListRef<Row>>(null);
+  const isStill = useReducedMotion();
+  const [seen, setSeen] = useState({ count: rows.length, contentKey, glides: false });
+  if (seen.count !== rows.length || seen.contentKey !== contentKey) {
+    const isMove = seen.contentKey === contentKey && Math.abs(seen.count - rows.length) <= MOST_GLIDING_ROWS;
+    setSeen({ count: rows.length, contentKey, glides: isMove && !isStill });
+  }
+  useEffect(() => {
+    if (!seen.glides) return;
+    const timer = setTimeout(() => setSeen({ ...seen, glides: false }), GLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [seen]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [contentKey]);
+
+  return (
+    <GlideContext value={seen.glides}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item }) => renderRow(item)}
+        CellRendererComponent={Cell}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        // Otherwise a row that comes back at the top would land above the fold.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: useClearance() }}
+      />
+    </GlideContext>
+  );
+}

@@ -1,0 +1,90 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
+import { SPRING } from '@/constants/motion';
+import { themedStyles } from '@/hooks/useTheme';
+
+interface Props {
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** A bottom sheet as tall as its content, which rides above the keyboard. */
+export function Sheet({ label, onClose, children }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} style={styles.place}>
+      <BottomSheet
+        // As one accessible element it would hide its content from VoiceOver.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        topInset={top + SPACE.sm}
+        animationConfigs={SPRING}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="always">
+          <View style={[styles.content, { paddingBottom: bottom + SPACE.md }]}>{children}</View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  place: { flex: 1, overflow: 'hidden' },
+  backdrop: { backgroundColor: colours.backdrop },
+  background: {
+    borderTopLeftRadius: RADIUS.pill,
+    borderTopRightRadius: RADIUS.pill,
+    backgroundColor: colours.card,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    margin: SPACE.md,
+    alignSelf: 'center',
+    backgroundColor: colours.outline,
+  },
+  content: { gap: SPACE.sm, paddingHorizontal: GUTTER },
+}));

@@ -1,0 +1,18 @@
+import { createContext, useContext } from 'react';
+
+/** What an editor needs of the navigator that shows it. */
+export interface EditorHost {
+  setUnsaved(hasUnsavedChanges: boolean): void;
+  /** Leaves, after a question if there are unsaved changes. */
+  cancel(): void;
+  /** Leaves without a question, by `leave` if given. */
+  finish(leave?: () => void): void;
+}
+
+export const EditorContext = createContext<EditorHost | null>(null);
+
+export function useEditorHost(): EditorHost {
+  const host = useContext(EditorContext);
+  if (!host) throw new Error('An editor must be shown by an editor route');
+  return host;
+}

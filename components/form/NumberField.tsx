@@ -1,0 +1,29 @@
+import type { Problem } from '@/domain/validation';
+import { TextField } from './TextField';
+
+interface Props {
+  label: string;
+  initialValue: number | null;
+  problem: Problem;
+  /** Null for an empty field, NaN for text that is no whole number. */
+  onChange(value: number | null): void;
+}
+
+function readWholeNumber(text: string): number | null {
+  // NFKC turns the full-width digits of East Asian keyboards into plain ones.
+  const digits = text.normalize('NFKC').trim();
+  if (digits === '') return null;
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+export function NumberField({ label, initialValue, problem, onChange }: Props) {
+  return (
+    <TextField
+      label={label}
+      inputMode="numeric"
+      initialText={initialValue?.toString()}
+      problem={problem}
+      onChangeText={(text) => onChange(readWholeNumber(text))}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { weekdaysFrom } from '@/domain/days';
+import { toggled } from '@/domain/toggle';
+import { format } from '@/services/locale';
+import { Chip } from '../Chip';
+import { layout } from '../layout';
+import type { ValueProps } from './Choices';
+
+export function WeekdayChoices({ value, onChange, weekStart }: ValueProps<number[]> & { weekStart: number }) {
+  return (
+    <View style={layout.wrap}>
+      {weekdaysFrom(weekStart).map((weekday) => (
+        <Chip
+          key={weekday}
+          role="checkbox"
+          label={format.weekday.short(weekday)}
+          aria-label={format.weekday.long(weekday)}
+          isSelected={value.includes(weekday)}
+          onPress={() => onChange(toggled(value, weekday).sort())}
+        />
+      ))}
+    </View>
+  );
+}
