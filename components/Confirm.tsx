@@ -21,7 +21,8 @@ interface Props {
   onClose(): void;
   /** Called after `onClose`, once an answer has been carried out. */
   onDone?(): void;
-  children?: ReactNode;
+  /** Fields above the answers. Their Enter key can give the first answer. */
+  children?: (answerFirst: () => void) => ReactNode;
 }
 
 /** Asks before a write, and stays open with a message if that write fails. */
@@ -31,17 +32,20 @@ export function Confirm({ answers, cancelLabel = 'Cancel', onDone, children, ...
     dialog.onClose();
     onDone?.();
   }
+  function give(answer: Answer | undefined) {
+    if (answer && !answer.disabled) void submit(answer.perform, finish);
+  }
   return (
     <Dialog {...dialog}>
-      {children}
+      {children?.(() => give(answers[0]))}
       <ErrorText message={hasFailed && SAVE_FAILED} />
-      {answers.map(({ label, kind = 'danger', disabled, perform }) => (
+      {answers.map((answer) => (
         <Button
-          key={label}
-          label={label}
-          kind={kind}
-          disabled={disabled}
-          onPress={() => void submit(perform, finish)}
+          key={answer.label}
+          label={answer.label}
+          kind={answer.kind ?? 'danger'}
+          disabled={answer.disabled}
+          onPress={() => give(answer)}
         />
       ))}
       <Button label={cancelLabel} onPress={dialog.onClose} />

@@ -69,3 +69,9 @@ export const SWATCHES = {
   Purple: '#A855F7',
   Slate: '#6B7A90',
 } as const;
+
+/** Goes round the swatches, so that each new habit or category differs from the last. */
+export function swatchAt(index: number): string {
+  const swatches = Object.values(SWATCHES);
+  return swatches[index % swatches.length] ?? SWATCHES.Indigo;
+}

@@ -8,6 +8,7 @@ export interface GoalDraft {
   title: string;
   description: string;
   targetDate: Day | null;
+  status: Goal['status'];
 }
 
 export interface GoalProgress {
@@ -46,7 +47,7 @@ export function saveGoal(
   const fields = { ...draft, title: tidyLine(draft.title), description: draft.description.trim() || null };
   const goal = findById(goals, id);
   if (goal) return { goals: { patch: [{ id: goal.id, ...fields }] } };
-  return { goals: { put: [{ id: newId(), ...fields, status: 'active', createdAt: toStamp(now) }] } };
+  return { goals: { put: [{ id: newId(), ...fields, createdAt: toStamp(now) }] } };
 }
 
 export const setGoalStatus = (id: string, status: Goal['status']): Changes => ({

@@ -1,4 +1,4 @@
-import { SWATCHES } from '@/constants/colours';
+import { swatchAt } from '@/constants/colours';
 import { type Changes, unlink } from './changes';
 import type { Category, Data, Tag } from './records';
 import { type Problem, labelNameProblem, tidyLine } from './validation';
@@ -12,8 +12,10 @@ export const tidyLabelName = (name: string) => tidyLine(name.replace(/^\s*[#@]/,
 export const labelKey = (name: string) => tidyLine(name).normalize('NFC').toLowerCase();
 export const isSameName = (one: string, other: string) => labelKey(one) === labelKey(other);
 
-export const withoutRepeats = (names: readonly string[]) =>
-  names.filter((name, index) => names.findIndex((other) => isSameName(name, other)) === index);
+export function withoutRepeats(names: readonly string[]): string[] {
+  const seen = new Set<string>();
+  return names.filter((name) => seen.size < seen.add(labelKey(name)).size);
+}
 
 export function findLabel<T extends Tag>(labels: readonly T[], name: string): T | undefined {
   const key = labelKey(name);
@@ -30,7 +32,6 @@ export function newLabelProblem(kind: LabelKind, typed: string, takenNames: read
 export function labelResolver(data: Pick<Data, LabelKind>, newId: () => string) {
   const categories: Category[] = [];
   const tags: Tag[] = [];
-  const colours = Object.values(SWATCHES);
 
   function resolve<T extends Tag>(existing: T[], created: T[], name: string, complete: (label: Tag) => T) {
     const found = findLabel(existing, name) ?? findLabel(created, name);
@@ -41,7 +42,7 @@ export function labelResolver(data: Pick<Data, LabelKind>, newId: () => string) 
   }
   const withNextColour = (label: Tag): Category => ({
     ...label,
-    colour: colours[(data.categories.length + categories.length) % colours.length] ?? SWATCHES.Indigo,
+    colour: swatchAt(data.categories.length + categories.length),
   });
 
   return {

@@ -1,5 +1,5 @@
 import { type PayloadAction, createAction, createSlice } from '@reduxjs/toolkit';
-import type { AlertOwner } from '@/domain/alerts/types';
+import type { Alert } from '@/domain/alerts/types';
 import type { Permission } from '@/services/alerts/types';
 
 export interface AlertHealth {
@@ -11,8 +11,8 @@ export interface AlertHealth {
 }
 
 interface AlertsState extends AlertHealth {
-  /** The owner of a tapped notification, until the app has gone there. */
-  toOpen: (AlertOwner & { occurrence: string }) | null;
+  /** A tapped notification, until the app has gone to its owner. */
+  toOpen: Alert | null;
 }
 
 const initialState: AlertsState = { permission: null, hasFailed: false, nextFireAt: null, toOpen: null };

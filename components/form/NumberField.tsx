@@ -1,8 +1,8 @@
 import type { Problem } from '@/domain/validation';
+import type { InputProps } from './Input';
 import { TextField } from './TextField';
 
-interface Props {
-  label: string;
+interface Props extends Omit<InputProps, 'onChange'> {
   initialValue: number | null;
   problem: Problem;
   /** Null for an empty field, NaN for text that is no whole number. */
@@ -16,13 +16,12 @@ function readWholeNumber(text: string): number | null {
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
-export function NumberField({ label, initialValue, problem, onChange }: Props) {
+export function NumberField({ initialValue, onChange, ...field }: Props) {
   return (
     <TextField
-      label={label}
+      {...field}
       inputMode="numeric"
       initialText={initialValue?.toString()}
-      problem={problem}
       onChangeText={(text) => onChange(readWholeNumber(text))}
     />
   );

@@ -45,6 +45,8 @@ export const KIND_NAMES: Record<BlockKind, string> = {
   other: 'Other',
 };
 
+export const BLOCK_KINDS = Object.keys(KIND_NAMES) as BlockKind[];
+
 const USUAL_LENGTH = 60;
 
 /** Minutes on the wall clock. */

@@ -5,7 +5,7 @@ import { toStamp } from '../stamps';
 import { tidyLine, titleProblem, weekdaysProblem } from '../validation';
 import { isOpenToChecks } from './streaks';
 
-export type HabitDraft = Pick<Habit, 'name' | 'days' | 'reminderTime' | 'colour'>;
+export type HabitDraft = Pick<Habit, 'name' | 'days' | 'reminderTime' | 'colour' | 'archived'>;
 
 export const habitProblems = ({ name, days }: HabitDraft) => ({
   name: titleProblem(name, 'name'),
@@ -39,7 +39,7 @@ export function saveHabit(
   }
   return {
     habits: {
-      put: [{ id: newId(), ...fields, pastSchedules: [], archived: false, createdAt: toStamp(now) }],
+      put: [{ id: newId(), ...fields, pastSchedules: [], createdAt: toStamp(now) }],
     },
   };
 }
@@ -49,10 +49,6 @@ export function toggleHabitCheck(data: Data, habitId: string, date: Day, { now, 
   const check = checkOn(data, habitId, date);
   return { habitChecks: check ? { remove: [check.id] } : { put: [{ id: newId(), habitId, date }] } };
 }
-
-export const setHabitArchived = (id: string, archived: boolean): Changes => ({
-  habits: { patch: [{ id, archived }] },
-});
 
 export const deleteHabit = ({ habitChecks }: Data, id: string): Changes => ({
   habits: { remove: [id] },

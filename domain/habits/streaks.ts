@@ -5,7 +5,7 @@ import { instantOf } from '../stamps';
 export type CheckedDays = ReadonlySet<Day>;
 export const NO_CHECKS: CheckedDays = new Set();
 
-const DAYS_OPEN_TO_CHECKS = 7;
+export const DAYS_OPEN_TO_CHECKS = 7;
 
 export function checksByHabit(checks: readonly HabitCheck[]): Map<string, CheckedDays> {
   const byHabit = new Map<string, Set<Day>>();

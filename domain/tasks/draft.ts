@@ -8,6 +8,8 @@ import { dueOf, dueTimeOf, toDueAt } from './due';
 
 /** A task as capture and the editor hold it. Labels go by name, so new ones exist only once it is saved. */
 export interface TaskDraft {
+  /** Set where the caller must know the new task's id. */
+  id?: string;
   title: string;
   notes: string;
   day: Day | null;
@@ -86,7 +88,7 @@ export function createTasks(data: Data, drafts: readonly TaskDraft[], { now, new
     // A millisecond apart, so that pasted lines keep their order.
     const createdAt = toStamp(now + index);
     const state = { snoozedUntil: null, status: 'open', completedAt: null } as const;
-    return { id: newId(), ...fieldsOf(draft, labels), ...state, createdAt, updatedAt: createdAt };
+    return { id: draft.id ?? newId(), ...fieldsOf(draft, labels), ...state, createdAt, updatedAt: createdAt };
   });
   return { ...labels.changes(), tasks: { put } };
 }
@@ -99,7 +101,7 @@ export function updateTask(
   draft: TaskDraft,
   { now, newId }: Moment,
 ): Changes {
-  if (!findById(data.tasks, id)) return createTasks(data, [draft], { now, newId });
+  if (!findById(data.tasks, id)) return createTasks(data, [{ ...draft, id }], { now, newId });
   const labels = labelResolver(data, newId);
   const fields = changedFields(fieldsOf(opened, labelResolver(data, newId)), fieldsOf(draft, labels));
   const isRetimed = 'dueAt' in fields || 'reminderOffsetMin' in fields;

@@ -19,11 +19,13 @@ export interface Due {
   instant: number | null;
 }
 
-const ALL_DAY_REMINDER_MINUTE = 9 * 60;
+export const ALL_DAY_REMINDER_MINUTE = 9 * 60;
+
+export const isAllDay = ({ dueAt }: Pick<Task, 'dueAt'>) => dueAt?.length === 10;
 
 export function dueOf({ dueAt }: Pick<Task, 'dueAt'>): Due | null {
   if (dueAt === null) return null;
-  if (dueAt.length === 10) return { day: dueAt as Day, instant: null };
+  if (isAllDay({ dueAt })) return { day: dueAt as Day, instant: null };
   const instant = instantOf(dueAt);
   return { day: dayOf(instant), instant };
 }

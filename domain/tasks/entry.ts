@@ -111,7 +111,9 @@ export function choose<Field extends EntryField>(
   value: TaskDraft[Field],
 ): CaptureEntry {
   const over = wordsFor(chipCapture(entry, context), field);
-  return { ...entry, chosen: { ...entry.chosen, [field]: { value, over } } };
+  // A time cannot stand without a day.
+  const rest = field === 'day' && value === null ? choose(entry, context, 'time', null) : entry;
+  return { ...rest, chosen: { ...rest.chosen, [field]: { value, over } } };
 }
 
 /** Typed words go back to the title; a value that was tapped or given by default is cleared. */
@@ -128,7 +130,7 @@ export function dismiss(
       chosen: { ...entry.chosen, [field]: undefined },
     };
   }
-  // A time cannot stand without a day.
+  // A day that was not typed may have followed from a time that was.
   const rest = field === 'day' ? dismiss(entry, context, 'time') : entry;
   return choose(rest, context, field, field === 'priority' ? 0 : null);
 }

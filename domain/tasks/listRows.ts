@@ -38,3 +38,11 @@ export function taskListRows(groups: TaskGroups, collapsed: readonly GroupName[]
   }
   return rows;
 }
+
+export const narrowGroups = (groups: TaskGroups, narrow: (tasks: Task[]) => Task[]): TaskGroups => ({
+  overdue: narrow(groups.overdue),
+  today: narrow(groups.today),
+  upcoming: narrow(groups.upcoming),
+  undated: narrow(groups.undated),
+  done: narrow(groups.done),
+});

@@ -1,0 +1,40 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { EditorContext } from '@/components/form/EditorContext';
+
+/** Asks before an editor's unsaved changes are dropped, by its own button or by the system's back. */
+export function EditorHost({ children }: { children: ReactNode }) {
+  const navigation = useNavigation();
+  const isFinished = useRef(false);
+  const [hasUnsavedChanges, setUnsaved] = useState(false);
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    if (isFinished.current) navigation.dispatch(action);
+    else setHeldBack(action);
+  });
+
+  const cancel = () => navigation.goBack();
+  function finish(leave = cancel) {
+    isFinished.current = true;
+    leave();
+  }
+  const keepEditing = () => setHeldBack(null);
+  function discard(action: NavigationAction) {
+    setHeldBack(null);
+    navigation.dispatch(action);
+  }
+
+  return (
+    <EditorContext value={{ setUnsaved, cancel, finish }}>
+      {children}
+      {heldBack && (
+        <Dialog title="Discard your changes?" onClose={keepEditing}>
+          <Button kind="danger" label="Discard" onPress={() => discard(heldBack)} />
+          <Button label="Keep editing" onPress={keepEditing} />
+        </Dialog>
+      )}
+    </EditorContext>
+  );
+}

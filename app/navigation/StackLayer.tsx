@@ -1,0 +1,18 @@
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { NoticeBar } from '@/modules/notices/NoticeBar';
+import { Layer } from './Layer';
+
+export function StackLayer({ hasNoticeBar, children }: { hasNoticeBar?: boolean; children: ReactNode }) {
+  const { key, name } = useRoute();
+  const isActive = useNavigationState(({ routes }) => routes.at(-1)?.key === key);
+  const isUnderSheet = useNavigationState(
+    ({ routes }) => routes.at(-1)?.name === 'Capture' && routes.at(-2)?.key === key,
+  );
+  return (
+    <Layer isActive={isActive} isVisible={isActive || isUnderSheet}>
+      {children}
+      {hasNoticeBar && isActive && <NoticeBar isOverTabs={name === 'Tabs'} />}
+    </Layer>
+  );
+}

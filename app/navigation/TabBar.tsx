@@ -1,0 +1,104 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View, useWindowDimensions } from 'react-native';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import {
+  ABOVE_TAB_BAR,
+  ADD_BUTTON_SIZE,
+  GUTTER,
+  RADIUS,
+  SPACE,
+  TAB_BAR_HEIGHT,
+  TOUCH_TARGET,
+} from '@/constants/layout';
+import type { TabRoutes } from '@/constants/routes';
+import { themedStyles } from '@/hooks/useTheme';
+
+const TABS: Record<keyof TabRoutes, { label: string; icon: IconName }> = {
+  Today: { label: 'Today', icon: 'sun' },
+  Calendar: { label: 'Calendar', icon: 'calendar' },
+  Tasks: { label: 'Tasks', icon: 'check-circle' },
+  Goals: { label: 'Goals & Habits', icon: 'target' },
+  Insights: { label: 'Insights', icon: 'bar-chart-2' },
+};
+const LARGEST_TEXT_SCALE = 1.1;
+/** Below this width, the tabs go by their route names, which are shorter. */
+const FULL_LABELS_WIDTH = 356;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / Math.min(fontScale, LARGEST_TEXT_SCALE) >= FULL_LABELS_WIDTH;
+  const current = state.routes[state.index]?.name;
+  return (
+    <>
+      <View role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACE.sm }]}>
+        {state.routes.map(({ key, name }) => {
+          const { label, icon } = TABS[name as keyof TabRoutes];
+          const isCurrent = name === current;
+          const tone = isCurrent ? 'accentText' : 'muted';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={label}
+              aria-selected={isCurrent}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isCurrent && styles.current]}
+            >
+              <Icon name={icon} tone={tone} />
+              <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
+                {hasRoom ? label : name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <Touchable
+        aria-label="Add"
+        onPress={() => navigation.navigate('Capture', { from: current })}
+        style={[styles.add, { bottom: insets.bottom + ABOVE_TAB_BAR }]}
+      >
+        <Icon name="plus" size={26} tone="onFill" />
+      </Touchable>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  bar: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+    boxShadow: colours.shadow,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.pill - SPACE.xs,
+  },
+  current: { backgroundColor: colours.accentSoft },
+  add: {
+    position: 'absolute',
+    right: GUTTER,
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: ADD_BUTTON_SIZE / 2,
+    backgroundColor: colours.accentFill,
+    boxShadow: colours.shadow,
+  },
+}));

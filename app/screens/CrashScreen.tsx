@@ -1,0 +1,22 @@
+import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/ErrorText';
+import { MessagePage } from '@/components/MessagePage';
+import { useExport } from '@/modules/settings/useExport';
+import { exportData } from '@/store/backup';
+import { useAppDispatch } from '@/store/hooks';
+
+export function CrashScreen({ onRetry }: { onRetry(): void }) {
+  const dispatch = useAppDispatch();
+  const exporting = useExport(() => dispatch(exportData()));
+  return (
+    <MessagePage
+      icon="alert-triangle"
+      title="Something went wrong"
+      message="A screen could not be drawn. Everything you saved is still stored."
+    >
+      <ErrorText message={exporting.problem} />
+      <Button kind="primary" label="Try again" onPress={onRetry} />
+      <Button label="Export data" onPress={exporting.start} />
+    </MessagePage>
+  );
+}

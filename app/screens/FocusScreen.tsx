@@ -1,0 +1,11 @@
+import { Screen } from '@/components/Screen';
+import { FocusTimer } from '@/modules/focus/FocusTimer';
+import type { RouteProps } from '../navigation/types';
+
+export function FocusScreen({ navigation }: RouteProps<'Focus'>) {
+  return (
+    <Screen title="Focus timer" onBack={navigation.goBack}>
+      <FocusTimer />
+    </Screen>
+  );
+}

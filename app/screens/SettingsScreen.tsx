@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+import { layout } from '@/components/layout';
+import { Screen, ScreenScroll } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { DataSection } from '@/modules/settings/DataSection';
+import { LabelManager } from '@/modules/settings/LabelManager';
+import { Preferences } from '@/modules/settings/Preferences';
+import type { RouteProps } from '../navigation/types';
+
+export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
+  return (
+    <Screen title="Settings" onBack={navigation.goBack}>
+      <ScreenScroll>
+        <Preferences />
+        <LabelManager kind="categories" title="Categories" />
+        <LabelManager kind="tags" title="Tags" />
+        <DataSection />
+        <Text variant="caption" tone="muted" style={layout.centredText}>
+          Version {Constants.expoConfig?.version}
+        </Text>
+      </ScreenScroll>
+    </Screen>
+  );
+}

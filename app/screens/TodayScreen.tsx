@@ -1,0 +1,13 @@
+import { TodayList } from '@/modules/today/TodayList';
+import { format } from '@/services/locale';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors/data';
+import { TabScreen } from './TabScreen';
+
+export function TodayScreen() {
+  return (
+    <TabScreen kicker={format.longDate(useAppSelector(selectToday))} title="Today">
+      <TodayList />
+    </TabScreen>
+  );
+}

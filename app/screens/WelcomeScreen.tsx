@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/ErrorText';
+import { Icon, type IconName } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { MessagePage } from '@/components/MessagePage';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/layout';
+import { SAVE_FAILED } from '@/constants/messages';
+import { permissionWanted } from '@/store/alerts';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { saveTap } from '@/store/saving';
+
+const POINTS: [IconName, string][] = [
+  ['edit-3', 'Type “Essay due Friday 5pm” and it is planned.'],
+  ['check-circle', 'Swipe a task to the right when it is done.'],
+  ['bell', 'Get a reminder when something is due.'],
+  ['lock', 'No account. Nothing leaves this device.'],
+];
+
+export function WelcomeScreen() {
+  const dispatch = useAppDispatch();
+  const hasFailed = useAppSelector((state) => state.notices.hasSaveFailed);
+  const begin = () => void dispatch(saveTap({ device: { welcomeSeen: true } }));
+  function allow() {
+    dispatch(permissionWanted());
+    begin();
+  }
+  return (
+    <MessagePage
+      icon="check"
+      title="Your day, in one place"
+      message="Tasks, time blocks, goals, habits and a focus timer."
+    >
+      <View style={[layout.stack, { paddingVertical: SPACE.sm }]}>
+        {POINTS.map(([icon, point]) => (
+          <View key={icon} style={[layout.row, layout.stack]}>
+            <Icon name={icon} size={18} tone="accentText" />
+            <Text variant="label" style={layout.fill}>
+              {point}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <ErrorText message={hasFailed && SAVE_FAILED} />
+      <Button kind="primary" label="Allow notifications" onPress={allow} />
+      <Button label="Skip" onPress={begin} />
+    </MessagePage>
+  );
+}

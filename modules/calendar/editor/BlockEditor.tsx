@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { Confirm } from '@/components/Confirm';
+import { DeleteButton } from '@/components/form/DeleteButton';
+import { useEditorHost } from '@/components/form/EditorContext';
+import { EditorFrame } from '@/components/form/EditorFrame';
+import type { StackRoutes } from '@/constants/routes';
+import { blockOfDraft, blockProblems, draftOfOccurrence, newBlockDraft } from '@/domain/blocks/draft';
+import { type Scope, deleteBlock, editBlock } from '@/domain/blocks/edits';
+import { occurrenceOn, seriesClock } from '@/domain/blocks/recurrence';
+import { isDay } from '@/domain/days';
+import { findById } from '@/domain/records';
+import { firstProblem } from '@/domain/validation';
+import { useDraft } from '@/hooks/useDraft';
+import { useSubmit } from '@/hooks/useSubmit';
+import { now } from '@/services/clock';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
+import { saveForm } from '@/store/saving';
+import { SCOPE_QUESTION, scopeAnswers } from '../scopeAnswers';
+import { BlockFields } from './BlockFields';
+
+export function BlockEditor({ blockId, day = '', taskId, ...prefill }: StackRoutes['BlockEditor']) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { finish } = useEditorHost();
+  const { submit, hasFailed } = useSubmit();
+  const [isAskingScope, setIsAskingScope] = useState(false);
+  const [{ occurrence, others, task }] = useState(() => {
+    const { blocks, tasks } = store.getState().data;
+    const block = findById(blocks, blockId);
+    return {
+      occurrence: block && occurrenceOn(block, isDay(day) ? day : seriesClock(block).firstDay),
+      others: blocks.filter((other) => other !== block),
+      task: findById(tasks, taskId),
+    };
+  });
+  const { opened, draft, update, isEdited } = useDraft(() =>
+    occurrence ? draftOfOccurrence(occurrence) : newBlockDraft(now(), { ...prefill, task }),
+  );
+  const repeats = Boolean(occurrence?.block.recurrence);
+
+  const write = (scope: Scope) =>
+    dispatch(
+      saveForm((_data, { newId }) =>
+        occurrence
+          ? editBlock(occurrence, draft, scope, newId)
+          : { blocks: { put: [blockOfDraft(newId(), draft)] } },
+      ),
+    );
+  const remove = (scope: Scope) =>
+    dispatch(saveForm((data) => (occurrence ? deleteBlock(data, occurrence, scope) : {})));
+  function save() {
+    if (occurrence && !isEdited) finish();
+    else if (repeats) setIsAskingScope(true);
+    else void submit(() => write('all'), finish);
+  }
+  // A new pattern makes no sense for one occurrence, which would not repeat.
+  const changesPattern =
+    draft.recurrence !== null && JSON.stringify(draft.recurrence) !== JSON.stringify(opened.recurrence);
+  const saveAnswers = scopeAnswers('primary', write).slice(changesPattern ? 1 : 0);
+
+  return (
+    <EditorFrame
+      title={occurrence ? 'Edit block' : 'New block'}
+      hasUnsavedChanges={isEdited}
+      canSave={firstProblem(blockProblems(draft)) === null}
+      hasFailed={hasFailed}
+      onSave={save}
+    >
+      <BlockFields
+        draft={draft}
+        update={update}
+        others={others}
+        exceptions={occurrence?.block.exceptions ?? []}
+      />
+      {occurrence && (
+        <DeleteButton
+          noun="block"
+          message={repeats ? 'It repeats. Delete this one, or all of them?' : occurrence.block.title}
+          answers={
+            repeats ? scopeAnswers('danger', remove) : [{ label: 'Delete', perform: () => remove('all') }]
+          }
+        />
+      )}
+      {isAskingScope && (
+        <Confirm
+          title={SCOPE_QUESTION.title}
+          message={
+            changesPattern ? 'A change to how it repeats applies to all of them.' : SCOPE_QUESTION.message
+          }
+          answers={saveAnswers}
+          onClose={() => setIsAskingScope(false)}
+          onDone={finish}
+        />
+      )}
+    </EditorFrame>
+  );
+}

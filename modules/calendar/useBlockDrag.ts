@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { haptics } from '@/services/haptics';
+import { DRAG_STEP_MINUTES, heightOf } from './grid';
+import { holdScrolling } from './holdScrolling';
+
+const HOLD_MS = 300;
+const STEP_HEIGHT = heightOf(DRAG_STEP_MINUTES);
+
+export interface Shift {
+  days: number;
+  minutes: number;
+}
+const UNMOVED: Shift = { days: 0, minutes: 0 };
+
+interface Options {
+  id: string;
+  columnWidth: number;
+  /** How far the block may go and stay on the grid. */
+  least: Shift;
+  most: Shift;
+  onDrop(shift: Shift): void;
+}
+
+/** A long press lifts the block; it then moves in 15-minute steps and whole days. */
+export function useBlockDrag({ id, columnWidth, least, most, onDrop }: Options) {
+  const shift = useSharedValue(UNMOVED);
+  const [dragged, setDragged] = useState<Shift | null>(null);
+
+  function step(to: Shift) {
+    holdScrolling(true);
+    haptics.tick();
+    setDragged(to);
+  }
+  function drop(at: Shift) {
+    holdScrolling(false);
+    if (at.days !== 0 || at.minutes !== 0) onDrop(at);
+    shift.set(UNMOVED);
+    // After the click that a mouse sends on release, which must not open the block.
+    setTimeout(() => setDragged(null));
+  }
+
+  const gesture = Gesture.Pan()
+    .withTestId(`drag ${id}`)
+    .activateAfterLongPress(HOLD_MS)
+    .onStart(() => scheduleOnRN(step, UNMOVED))
+    .onUpdate(({ translationX, translationY }) => {
+      const stepsUp = Math.ceil(least.minutes / DRAG_STEP_MINUTES);
+      const stepsDown = Math.floor(most.minutes / DRAG_STEP_MINUTES);
+      const days = Math.min(most.days, Math.max(least.days, Math.round(translationX / columnWidth) || 0));
+      const minutes =
+        Math.min(stepsDown, Math.max(stepsUp, Math.round(translationY / STEP_HEIGHT))) * DRAG_STEP_MINUTES;
+      if (days === shift.get().days && minutes === shift.get().minutes) return;
+      shift.set({ days, minutes });
+      scheduleOnRN(step, { days, minutes });
+    })
+    .onEnd((_event, isReleased) => scheduleOnRN(drop, isReleased ? shift.get() : UNMOVED));
+
+  const moving = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: shift.get().days * columnWidth },
+      { translateY: (shift.get().minutes / DRAG_STEP_MINUTES) * STEP_HEIGHT },
+    ],
+  }));
+  return { gesture, moving, dragged };
+}

@@ -1,0 +1,38 @@
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import { Input } from '@/components/form/Input';
+import { CAPTURE_FIELD, CAPTURE_LABEL, type CaptureInputProps } from './captureField';
+
+/** Safari reports the Enter that ends a composition with this code, and not as composing. */
+const COMPOSITION_KEY_CODE = 229;
+
+export function CaptureInput({ text, rewrites, placeholder, onChangeText, onSubmit }: CaptureInputProps) {
+  const input = useRef<TextInput & HTMLTextAreaElement>(null);
+  const rewrite = useEffectEvent(() => {
+    if (!input.current) return;
+    input.current.value = text;
+    // The sheet may still be below the window, and the browser would scroll there.
+    (input.current as HTMLTextAreaElement).focus({ preventScroll: true });
+  });
+  useLayoutEffect(() => rewrite(), [rewrites]);
+
+  function submitOnEnter(event: TextInputKeyPressEvent) {
+    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent & { key: string };
+    if (key !== 'Enter' || shiftKey || isComposing || keyCode === COMPOSITION_KEY_CODE) return;
+    event.preventDefault();
+    onSubmit();
+  }
+
+  return (
+    <Input
+      ref={input}
+      multiline
+      label={CAPTURE_LABEL}
+      enterKeyHint="done"
+      placeholder={placeholder}
+      onChangeText={onChangeText}
+      onKeyPress={submitOnEnter}
+      style={CAPTURE_FIELD}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/ErrorText';
+import { IconButton } from '@/components/IconButton';
+import { layout } from '@/components/layout';
+import { Segmented } from '@/components/Segmented';
+import { Sheet } from '@/components/Sheet';
+import { TOUCH_TARGET } from '@/constants/layout';
+import type { StackRoutes } from '@/constants/routes';
+import type { EntryField } from '@/domain/tasks/entry';
+import { tidyLine } from '@/domain/validation';
+import { InlineNotice } from '@/modules/notices/InlineNotice';
+import { captureHandedOver, captureTyped } from '@/store/capture';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { CaptureInput } from './CaptureInput';
+import { LabelSuggestions } from './LabelSuggestions';
+import { PartChips } from './PartChips';
+import { PartChoices } from './PartChoices';
+import { Preview } from './Preview';
+import { useCapture } from './useCapture';
+
+const KINDS = { task: 'Task', block: 'Time block', habit: 'Habit' };
+
+const EXAMPLES = [
+  'Draft chapter today at 17:00 !high',
+  'Call the bank tomorrow at 3',
+  'Lab report due Friday #uni',
+  'Read the brief for 45 min',
+  'Pay rent on the 1st',
+];
+
+export function CaptureSheet({ origin }: { origin: StackRoutes['Capture'] }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const capture = useCapture(origin);
+  const rewrites = useAppSelector((state) => state.capture.rewrites);
+  const [openField, setOpenField] = useState<EntryField | null>(null);
+  const { entry, drafts, shared, problem } = capture;
+  const hasText = entry.text.trim() !== '';
+  const isList = drafts.length !== 1;
+
+  function close() {
+    // The sheet reports its closing even when the route has already been replaced.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+  const goTo = <Route extends keyof StackRoutes>(route: Route, params: StackRoutes[Route]) =>
+    navigation.dispatch(StackActions.replace(route, params));
+
+  function chooseKind(kind: keyof typeof KINDS) {
+    if (kind === 'block') goTo('BlockEditor', { title: shared.title });
+    if (kind === 'habit') goTo('HabitEditor', { name: shared.title });
+  }
+  function openEditor() {
+    dispatch(captureHandedOver(shared));
+    goTo('TaskEditor', {});
+  }
+  function submit() {
+    setOpenField(null);
+    void capture.submit();
+  }
+
+  return (
+    <Sheet label="Quick add" onClose={close}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Segmented label="What to add" options={KINDS} value="task" onChange={chooseKind} />
+        </View>
+        <IconButton icon="x" label="Close" onPress={close} />
+      </View>
+      <CaptureInput
+        text={entry.text}
+        rewrites={rewrites}
+        placeholder={`Try “${EXAMPLES[rewrites % EXAMPLES.length]}”`}
+        onChangeText={(text) => dispatch(captureTyped(text))}
+        onSubmit={submit}
+      />
+      <LabelSuggestions capture={capture} />
+      <View style={styles.status}>
+        <InlineNotice showsUndo={!hasText && problem === null} />
+        <ErrorText message={problem} />
+        {hasText && problem === null && <Preview drafts={drafts} />}
+      </View>
+      <PartChips capture={capture} openField={openField} onOpen={setOpenField} />
+      {openField && <PartChoices capture={capture} field={openField} onChosen={() => setOpenField(null)} />}
+      <View style={layout.row}>
+        {isList ? (
+          <Button
+            label="Keep as one"
+            onPress={() => capture.setEntry({ ...entry, text: tidyLine(entry.text) })}
+          />
+        ) : (
+          <Button icon="maximize-2" label="More" onPress={openEditor} />
+        )}
+        <Button
+          kind="primary"
+          label={drafts.length > 1 ? `Add ${drafts.length} tasks` : 'Add task'}
+          onPress={submit}
+          style={layout.fill}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+// The height is kept, so that the sheet does not jump between typing and saving.
+const styles = StyleSheet.create({ status: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import type { IconName } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { type Day, minutesOf } from '@/domain/days';
+import { formatDuration, formatReminder } from '@/domain/format';
+import { PRIORITY_NAMES, type TaskDraft, reminderOf } from '@/domain/tasks/draft';
+import { ENTRY_FIELDS, type EntryField, chooseTags, dismiss } from '@/domain/tasks/entry';
+import { format } from '@/services/locale';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors/data';
+import type { CaptureControls } from './useCapture';
+
+const PARTS: Record<EntryField, { name: string; icon: IconName }> = {
+  day: { name: 'Date', icon: 'calendar' },
+  time: { name: 'Time', icon: 'clock' },
+  priority: { name: 'Priority', icon: 'flag' },
+  category: { name: 'Category', icon: 'folder' },
+  tags: { name: 'Tags', icon: 'hash' },
+  estimateMin: { name: 'Estimate', icon: 'watch' },
+  reminderOffsetMin: { name: 'Reminder', icon: 'bell' },
+};
+
+/** What each field's chips say. A field that is not set has none. */
+function chipWords(draft: TaskDraft, today: Day): Record<EntryField, string[]> {
+  const words = <T,>(value: T | null, write: (value: T) => string) => (value === null ? [] : [write(value)]);
+  return {
+    day: words(draft.day, (day) => format.relativeDay(day, today)),
+    time: words(draft.time, (time) => format.time(minutesOf(time))),
+    priority: words(draft.priority || null, (level) => PRIORITY_NAMES[level]),
+    category: words(draft.category, String),
+    tags: draft.tags,
+    estimateMin: words(draft.estimateMin, formatDuration),
+    reminderOffsetMin: words(reminderOf(draft), formatReminder),
+  };
+}
+
+interface Props {
+  capture: CaptureControls;
+  openField: EntryField | null;
+  onOpen(field: EntryField | null): void;
+}
+
+export function PartChips({ capture: { entry, context, shared, setEntry }, openField, onOpen }: Props) {
+  const words = chipWords(shared, useAppSelector(selectToday));
+  function remove(field: EntryField, word: string) {
+    const otherTags = shared.tags.filter((tag) => tag !== word);
+    setEntry(field === 'tags' ? chooseTags(entry, context, otherTags) : dismiss(entry, context, field));
+  }
+
+  const chips = ENTRY_FIELDS.flatMap((field) => {
+    const { name, icon } = PARTS[field];
+    const common = {
+      icon,
+      'aria-expanded': field === openField,
+      onPress: () => onOpen(field === openField ? null : field),
+    };
+    if (words[field].length === 0) {
+      // There is nothing to remind of without a day.
+      return field === 'reminderOffsetMin' && shared.day === null ? (
+        []
+      ) : (
+        <Chip key={field} {...common} label={name} />
+      );
+    }
+    return words[field].map((word, index) => (
+      <Chip
+        key={index === 0 ? field : `${field} ${index}`}
+        {...common}
+        isSelected
+        label={word}
+        aria-label={`${name}: ${word}`}
+        removal={{ label: `Remove ${name.toLowerCase()}: ${word}`, onPress: () => remove(field, word) }}
+      />
+    ));
+  });
+  return <View style={layout.wrap}>{chips}</View>;
+}

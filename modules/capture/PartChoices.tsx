@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { Choices } from '@/components/form/Choices';
+import { ReminderChoices } from '@/components/form/ReminderChoices';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { formatDuration } from '@/domain/format';
+import { type TaskDraft, reminderOf } from '@/domain/tasks/draft';
+import { type EntryField, choose, chooseTags } from '@/domain/tasks/entry';
+import { themedStyles } from '@/hooks/useTheme';
+import { DayChoices, TimeChoices } from '@/modules/tasks/fields/DueChoices';
+import { CategoryChoices, TagChoices } from '@/modules/tasks/fields/LabelChoices';
+import { PriorityChoices } from '@/modules/tasks/fields/PriorityChoices';
+import type { CaptureControls } from './useCapture';
+
+const ESTIMATES = [
+  { value: null, label: 'None' },
+  ...[5, 15, 30, 45, 60, 90, 120, 180].map((value) => ({ value, label: formatDuration(value) })),
+];
+
+interface Props {
+  capture: CaptureControls;
+  field: EntryField;
+  onChosen(): void;
+}
+
+function Options({ capture: { entry, context, shared, setEntry }, field, onChosen }: Props) {
+  const setter =
+    <Field extends EntryField>(name: Field) =>
+    (value: TaskDraft[Field]) => {
+      setEntry(choose(entry, context, name, value));
+      // A time may be typed digit by digit, so its choices stay open.
+      if (name !== 'time') onChosen();
+    };
+  switch (field) {
+    case 'day':
+      return <DayChoices value={shared.day} onChange={setter('day')} />;
+    case 'time':
+      return <TimeChoices value={shared.time} onChange={setter('time')} />;
+    case 'priority':
+      return <PriorityChoices value={shared.priority} onChange={setter('priority')} />;
+    case 'category':
+      return <CategoryChoices value={shared.category} onChange={setter('category')} />;
+    case 'tags':
+      return (
+        <TagChoices value={shared.tags} onChange={(tags) => setEntry(chooseTags(entry, context, tags))} />
+      );
+    case 'estimateMin':
+      return (
+        <Choices
+          label="Estimate"
+          options={ESTIMATES}
+          value={shared.estimateMin}
+          onChange={setter('estimateMin')}
+        />
+      );
+    case 'reminderOffsetMin':
+      return <ReminderChoices value={reminderOf(shared)} onChange={setter('reminderOffsetMin')} />;
+  }
+}
+
+/** The quick choices behind a chip. */
+export function PartChoices(props: Props) {
+  return (
+    <View style={useStyles().panel}>
+      <Options {...props} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  panel: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colours.raised,
+  },
+}));

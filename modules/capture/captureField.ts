@@ -1,0 +1,19 @@
+import { SPACE } from '@/constants/layout';
+
+export interface CaptureInputProps {
+  text: string;
+  /** The field takes `text` only when this changes. Rewriting it during typing breaks composed input. */
+  rewrites: number;
+  placeholder: string;
+  onChangeText(text: string): void;
+  onSubmit(): void;
+}
+
+export const CAPTURE_LABEL = 'New task';
+export const CAPTURE_FIELD = {
+  minHeight: 68,
+  maxHeight: 120,
+  paddingTop: SPACE.md,
+  fontSize: 17,
+  textAlignVertical: 'top',
+} as const;

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import type { StackRoutes } from '@/constants/routes';
+import { findById } from '@/domain/records';
+import type { TaskDraft } from '@/domain/tasks/draft';
+import { type CaptureEntry, type EntryContext, readEntry } from '@/domain/tasks/entry';
+import { now } from '@/services/clock';
+import { format } from '@/services/locale';
+import { BLANK_ENTRY, captureSet } from '@/store/capture';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { selectCategories, selectNow, selectTags, selectToday } from '@/store/selectors/data';
+import { selectTaskFilters } from '@/store/selectors/tasks';
+import { addTasks } from '@/store/tasks';
+
+type Origin = StackRoutes['Capture'];
+
+/** A new task should show where it was added: on Today, under the list's filters, or in its goal. */
+function useDefaults({ from, goalId }: Origin): Partial<TaskDraft> {
+  const today = useAppSelector(selectToday);
+  const filters = useAppSelector(selectTaskFilters);
+  const categories = useAppSelector(selectCategories);
+  const tags = useAppSelector(selectTags);
+  if (from === 'Today') return { day: today };
+  if (from !== 'Tasks') return { goalId: goalId ?? null };
+  return {
+    priority: filters.priorities[0] ?? 0,
+    category: findById(categories, filters.categoryIds[0])?.name ?? null,
+    tags: filters.tagIds.flatMap((id) => findById(tags, id)?.name ?? []),
+  };
+}
+
+export function useCapture(origin: Origin) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const entry = useAppSelector(({ capture }) => capture.entry);
+  const context: EntryContext = {
+    now: new Date(useAppSelector(selectNow)),
+    locale: format.locale,
+    categories: useAppSelector(selectCategories).map(({ name }) => name),
+    defaults: useDefaults(origin),
+  };
+  const reading = readEntry(entry, context);
+  const [refused, setRefused] = useState<CaptureEntry | null>(null);
+  const setEntry = (next: CaptureEntry) => void dispatch(captureSet(next));
+
+  async function submit() {
+    // From the store, since a second Enter can come before the next render.
+    const sent = store.getState().capture.entry;
+    const { drafts, problem } = readEntry(sent, { ...context, now: new Date(now()) });
+    if (problem) return setRefused(sent);
+    // Cleared at once, so that the next task can be typed while this one is written.
+    setEntry(BLANK_ENTRY);
+    if (await dispatch(addTasks(drafts))) return;
+    const typedSince = store.getState().capture.entry.text;
+    setEntry({ ...sent, text: typedSince === '' ? sent.text : `${sent.text}\n${typedSince}` });
+  }
+
+  const isBlank = entry.text.trim() === '';
+  return {
+    entry,
+    context,
+    ...reading,
+    problem: isBlank && refused !== entry ? null : reading.problem,
+    setEntry,
+    submit,
+  };
+}
+
+export type CaptureControls = ReturnType<typeof useCapture>;

@@ -1,0 +1,93 @@
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Choices } from '@/components/form/Choices';
+import { Field } from '@/components/form/Field';
+import { layout } from '@/components/layout';
+import { ScreenScroll } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { countOf } from '@/domain/format';
+import {
+  type TimerCommand,
+  type TimerLink,
+  commandTimer,
+  isWaiting,
+  timerChanges,
+  waitingRun,
+} from '@/domain/timer';
+import { TaskLink } from '@/modules/tasks/fields/TaskLink';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { saveTap } from '@/store/saving';
+import { selectSettings } from '@/store/selectors/data';
+import { selectTodaySlices } from '@/store/selectors/schedule';
+import { TimerRing } from './TimerRing';
+
+export function FocusTimer() {
+  const dispatch = useAppDispatch();
+  const { timerRun, workMin, shortBreakMin, longBreakMin, longEvery } = useAppSelector(selectSettings);
+  const blocks = [...new Set(useAppSelector(selectTodaySlices).map(({ occurrence }) => occurrence.block))];
+  const run = timerRun ?? waitingRun();
+  const isIdle = isWaiting(run);
+
+  const command = (name: TimerCommand) =>
+    void dispatch(saveTap(({ settings }, moment) => timerChanges(commandTimer(settings, name, moment))));
+  const link = (to: Partial<TimerLink>) =>
+    void dispatch(
+      saveTap(({ settings }) => ({
+        settings: { timerRun: { ...(settings.timerRun ?? waitingRun()), ...to } },
+      })),
+    );
+
+  return (
+    <ScreenScroll>
+      <TimerRing />
+      {run.paused ? (
+        <Button
+          kind="primary"
+          icon="play"
+          label={isIdle ? 'Start' : 'Resume'}
+          onPress={() => command('start')}
+        />
+      ) : (
+        <Button kind="primary" icon="pause" label="Pause" onPress={() => command('pause')} />
+      )}
+      <View style={layout.row}>
+        <Button
+          icon="skip-forward"
+          label="Skip"
+          disabled={isIdle}
+          onPress={() => command('skip')}
+          style={layout.fill}
+        />
+        <Button
+          icon="square"
+          label="Stop"
+          disabled={isIdle && run.index === 0}
+          onPress={() => command('stop')}
+          style={layout.fill}
+        />
+      </View>
+      <Card>
+        <Field label="Task">
+          <TaskLink taskId={run.taskId} onChange={(task) => link({ taskId: task?.id ?? null })} />
+        </Field>
+        {blocks.length > 0 && (
+          <Field label="Block">
+            <Choices
+              label="Block"
+              options={[
+                { value: null, label: 'None' },
+                ...blocks.map(({ id, title }) => ({ value: id, label: title })),
+              ]}
+              value={run.blockId}
+              onChange={(blockId) => link({ blockId })}
+            />
+          </Field>
+        )}
+      </Card>
+      <Text variant="caption" tone="muted" style={layout.centredText}>
+        {`${workMin} min of work, then a ${shortBreakMin} min break. A ${longBreakMin} min break after every ${countOf(longEvery, 'round')}.`}
+      </Text>
+    </ScreenScroll>
+  );
+}

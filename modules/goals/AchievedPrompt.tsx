@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { layout } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { awaitsAchieving, setGoalStatus } from '@/domain/goals';
+import { useAppDispatch } from '@/store/hooks';
+import { saveTap } from '@/store/saving';
+import { useGoal } from './useGoal';
+
+/** Shows only while every task of an active goal is done. */
+export function AchievedPrompt({ goalId, namesGoal }: { goalId: string; namesGoal?: boolean }) {
+  const dispatch = useAppDispatch();
+  const { goal, progress } = useGoal(goalId);
+  if (!goal || !awaitsAchieving(goal, progress)) return null;
+  return (
+    <View style={layout.row}>
+      <Text variant="label" tone="doneText" numberOfLines={3} style={layout.fill}>
+        {namesGoal ? `“${goal.title}” is at 100%. Mark achieved?` : 'Mark achieved?'}
+      </Text>
+      <Button
+        kind="quiet"
+        label="Achieved"
+        onPress={() => void dispatch(saveTap(setGoalStatus(goalId, 'achieved')))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { layout } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/layout';
+import type { Goal } from '@/domain/records';
+import { narrowGroups } from '@/domain/tasks/listRows';
+import { GroupedTasks } from '@/modules/tasks/list/GroupedTasks';
+import { useAppSelector } from '@/store/hooks';
+import { selectTaskGroups } from '@/store/selectors/tasks';
+import { AchievedPrompt } from './AchievedPrompt';
+import { GoalSummary } from './GoalSummary';
+
+export function GoalDetail({ goal }: { goal: Goal }) {
+  const navigation = useNavigation();
+  const groups = narrowGroups(useAppSelector(selectTaskGroups), (tasks) =>
+    tasks.filter((task) => task.goalId === goal.id),
+  );
+  const header = (
+    <View style={[layout.stack, { paddingBottom: SPACE.sm }]}>
+      <Card style={{ gap: SPACE.sm }}>
+        {goal.description !== null && <Text>{goal.description}</Text>}
+        <GoalSummary goal={goal} />
+        <AchievedPrompt goalId={goal.id} />
+      </Card>
+      <Button
+        kind="primary"
+        icon="plus"
+        label="Add task"
+        onPress={() => navigation.navigate('Capture', { goalId: goal.id })}
+      />
+    </View>
+  );
+  const empty = <EmptyState icon="list" title="No tasks yet" hint="What is the first small step?" />;
+  return <GroupedTasks showsAll groups={groups} header={header} empty={empty} />;
+}

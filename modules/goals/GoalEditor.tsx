@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { DeleteButton } from '@/components/form/DeleteButton';
+import { useEditorHost } from '@/components/form/EditorContext';
+import { EditorFrame } from '@/components/form/EditorFrame';
+import { Field } from '@/components/form/Field';
+import { TextField } from '@/components/form/TextField';
+import { layout } from '@/components/layout';
+import { DayPicker } from '@/components/pickers/DayPicker';
+import { type GoalDraft, deleteGoal, goalProblems, saveGoal } from '@/domain/goals';
+import { findById } from '@/domain/records';
+import { firstProblem } from '@/domain/validation';
+import { useDraft } from '@/hooks/useDraft';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { saveForm } from '@/store/saving';
+import { selectCalendarSettings } from '@/store/selectors/calendarSettings';
+
+export function GoalEditor({ goalId }: { goalId?: string }) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const calendar = useAppSelector(selectCalendarSettings);
+  const { finish } = useEditorHost();
+  const { submit, hasFailed } = useSubmit();
+  const [goal] = useState(() => findById(store.getState().data.goals, goalId));
+  const { draft, update, isEdited } = useDraft<GoalDraft>(() => ({
+    title: goal?.title ?? '',
+    description: goal?.description ?? '',
+    targetDate: goal?.targetDate ?? null,
+    status: goal?.status ?? 'active',
+  }));
+  const problems = goalProblems(draft);
+  const canSave = firstProblem(problems) === null;
+  const saveAs = (status: GoalDraft['status']) =>
+    void submit(
+      () => dispatch(saveForm((data, moment) => saveGoal(data, goalId, { ...draft, status }, moment))),
+      finish,
+    );
+
+  return (
+    <EditorFrame
+      title={goal ? 'Edit goal' : 'New goal'}
+      hasUnsavedChanges={isEdited}
+      canSave={canSave}
+      hasFailed={hasFailed}
+      onSave={() => saveAs(draft.status)}
+    >
+      <TextField
+        label="Title"
+        initialText={draft.title}
+        autoFocus={!goal}
+        problem={problems.title}
+        onChangeText={(title) => update({ title })}
+      />
+      <TextField
+        multiline
+        label="Description"
+        initialText={draft.description}
+        problem={problems.description}
+        onChangeText={(description) => update({ description })}
+      />
+      <Field label="Target date">
+        <View style={layout.wrap}>
+          <DayPicker
+            {...calendar}
+            label="Target date"
+            value={draft.targetDate}
+            onChange={(targetDate) => update({ targetDate })}
+            onClear={() => update({ targetDate: null })}
+          />
+        </View>
+      </Field>
+      {goal && (
+        <>
+          {goal.status === 'active' ? (
+            <Button
+              icon="award"
+              label="Mark achieved"
+              disabled={!canSave}
+              onPress={() => saveAs('achieved')}
+            />
+          ) : (
+            <Button
+              icon="rotate-ccw"
+              label="Make active again"
+              disabled={!canSave}
+              onPress={() => saveAs('active')}
+            />
+          )}
+          {goal.status !== 'archived' && (
+            <Button icon="archive" label="Archive" disabled={!canSave} onPress={() => saveAs('archived')} />
+          )}
+          <DeleteButton
+            noun="goal"
+            message="Its tasks are kept."
+            answers={[
+              { label: 'Delete', perform: () => dispatch(saveForm((data) => deleteGoal(data, goal.id))) },
+            ]}
+          />
+        </>
+      )}
+    </EditorFrame>
+  );
+}

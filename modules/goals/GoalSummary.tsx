@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { layout } from '@/components/layout';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { countOf } from '@/domain/format';
+import { percentOf } from '@/domain/percent';
+import type { Goal } from '@/domain/records';
+import { format } from '@/services/locale';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors/data';
+import { useGoal } from './useGoal';
+
+const STATUS_NAMES = { active: '', achieved: 'Achieved', archived: 'Archived' };
+
+export function GoalSummary({ goal }: { goal: Goal }) {
+  const today = useAppSelector(selectToday);
+  const { done, total } = useGoal(goal.id).progress;
+  const percent = percentOf(done, total);
+  const status = [
+    STATUS_NAMES[goal.status],
+    goal.targetDate && `Target ${format.date(goal.targetDate, today)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const isLate = goal.status === 'active' && goal.targetDate !== null && goal.targetDate < today;
+  return (
+    <>
+      {status !== '' && (
+        <Text variant="caption" tone={isLate ? 'dangerText' : 'muted'}>
+          {status}
+        </Text>
+      )}
+      <View style={layout.row}>
+        <Text variant="label" tone="muted" style={layout.fill}>
+          {total === 0 ? 'Add tasks' : `${done} of ${countOf(total, 'task')} done`}
+        </Text>
+        <Text variant="strong" tone="accentText">{`${percent}%`}</Text>
+      </View>
+      <ProgressBar label={`Progress of ${goal.title}`} percent={percent} />
+    </>
+  );
+}

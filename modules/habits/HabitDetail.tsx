@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { ScreenScroll } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/layout';
+import { shiftDay, weekOf } from '@/domain/days';
+import { countOf } from '@/domain/format';
+import { DAYS_OPEN_TO_CHECKS, consistencyOf, habitDayStates, streakOf } from '@/domain/habits/streaks';
+import { percentOf } from '@/domain/percent';
+import type { Habit } from '@/domain/records';
+import { format } from '@/services/locale';
+import { useAppSelector } from '@/store/hooks';
+import { selectCalendarSettings } from '@/store/selectors/calendarSettings';
+import { DayStrip } from './DayStrip';
+import { describeSchedule } from './describeSchedule';
+import { useCheckedDays } from './useHabitChecks';
+import { WeeksGrid } from './WeeksGrid';
+
+const WEEKS = 12;
+
+export function HabitDetail({ habit }: { habit: Habit }) {
+  const { today, weekStart } = useAppSelector(selectCalendarSettings);
+  const checked = useCheckedDays(habit.id);
+  const { last } = weekOf(today, weekStart);
+  const range = { first: shiftDay(last, 1 - WEEKS * 7), last };
+  const { kept, scheduled } = consistencyOf(habit, checked, range, today);
+  const summary = `Done on ${kept} of ${countOf(scheduled, 'scheduled day')}`;
+
+  return (
+    <ScreenScroll>
+      <Text tone="muted">{describeSchedule(habit, weekStart)}</Text>
+      <View style={{ flexDirection: 'row', gap: SPACE.md }}>
+        <Figure value={String(streakOf(habit, checked, today))} label="Current streak" />
+        <Figure value={`${percentOf(kept, scheduled)}%`} label="Completion rate" />
+      </View>
+      <Card>
+        <Text variant="strong">Today and the past {DAYS_OPEN_TO_CHECKS} days</Text>
+        <DayStrip habit={habit} length={DAYS_OPEN_TO_CHECKS + 1} />
+      </Card>
+      <Card>
+        <View>
+          <Text variant="strong">Last {WEEKS} weeks</Text>
+          <Text variant="caption" tone="muted">{`${summary} since ${format.dayAndMonth(range.first)}`}</Text>
+        </View>
+        <WeeksGrid
+          states={habitDayStates(habit, checked, range, today).map(({ state }) => state)}
+          weekStart={weekStart}
+          colour={habit.colour}
+          summary={summary}
+        />
+      </Card>
+    </ScreenScroll>
+  );
+}

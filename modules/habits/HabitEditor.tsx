@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { DeleteButton } from '@/components/form/DeleteButton';
+import { useEditorHost } from '@/components/form/EditorContext';
+import { EditorFrame } from '@/components/form/EditorFrame';
+import { swatchAt } from '@/constants/colours';
+import type { StackRoutes } from '@/constants/routes';
+import { EVERY_WEEKDAY } from '@/domain/days';
+import { type HabitDraft, deleteHabit, habitProblems, saveHabit } from '@/domain/habits/edits';
+import { findById } from '@/domain/records';
+import { firstProblem } from '@/domain/validation';
+import { useDraft } from '@/hooks/useDraft';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
+import { saveForm } from '@/store/saving';
+import { HabitFields } from './HabitFields';
+
+export function HabitEditor({ habitId, name = '' }: StackRoutes['HabitEditor']) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { finish } = useEditorHost();
+  const { submit, hasFailed } = useSubmit();
+  const [habit] = useState(() => findById(store.getState().data.habits, habitId));
+  const { draft, update, isEdited } = useDraft<HabitDraft>(() => ({
+    name: habit?.name ?? name,
+    days: habit?.days ?? EVERY_WEEKDAY,
+    reminderTime: habit?.reminderTime ?? null,
+    colour: habit?.colour ?? swatchAt(store.getState().data.habits.length),
+    archived: habit?.archived ?? false,
+  }));
+  const canSave = firstProblem(habitProblems(draft)) === null;
+  const save = (archived: boolean) =>
+    void submit(
+      () => dispatch(saveForm((data, moment) => saveHabit(data, habitId, { ...draft, archived }, moment))),
+      finish,
+    );
+
+  return (
+    <EditorFrame
+      title={habit ? 'Edit habit' : 'New habit'}
+      hasUnsavedChanges={isEdited}
+      canSave={canSave}
+      hasFailed={hasFailed}
+      onSave={() => save(draft.archived)}
+    >
+      <HabitFields draft={draft} update={update} />
+      {habit && (
+        <>
+          <Button
+            icon="archive"
+            label={habit.archived ? 'Unarchive' : 'Archive'}
+            disabled={!canSave}
+            onPress={() => save(!habit.archived)}
+          />
+          <DeleteButton
+            noun="habit"
+            message="Its check-ins go with it. Archive it instead to keep its history."
+            answers={[
+              { label: 'Delete', perform: () => dispatch(saveForm((data) => deleteHabit(data, habit.id))) },
+            ]}
+          />
+        </>
+      )}
+    </EditorFrame>
+  );
+}

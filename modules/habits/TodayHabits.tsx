@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { CheckCircle } from '@/components/CheckCircle';
+import { layout } from '@/components/layout';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { themedStyles } from '@/hooks/useTheme';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors/data';
+import { selectTodayHabits } from '@/store/selectors/schedule';
+import { useToggleCheck } from './useHabitChecks';
+
+export function TodayHabits() {
+  const styles = useStyles();
+  const today = useAppSelector(selectToday);
+  const habits = useAppSelector(selectTodayHabits);
+  const toggle = useToggleCheck();
+  return (
+    <View>
+      <SectionHeader title="Habits" />
+      <View style={layout.wrap}>
+        {habits.map(({ habit, isChecked }) => (
+          <Touchable
+            key={habit.id}
+            role="checkbox"
+            aria-label={habit.name}
+            aria-checked={isChecked}
+            onPress={() => toggle(habit.id, today)}
+            style={[layout.row, styles.habit]}
+          >
+            <CheckCircle isChecked={isChecked} colour={habit.colour} />
+            <Text variant="label" tone={isChecked ? 'muted' : 'text'} numberOfLines={1} style={layout.shrink}>
+              {habit.name}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  habit: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    marginBottom: SPACE.sm,
+    paddingLeft: 10,
+    paddingRight: SPACE.lg,
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+}));

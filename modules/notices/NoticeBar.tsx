@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorText } from '@/components/ErrorText';
+import { Rise } from '@/components/Rise';
+import { ABOVE_TAB_BAR, ADD_BUTTON_SIZE, GUTTER, RADIUS, SPACE } from '@/constants/layout';
+import { SAVE_FAILED } from '@/constants/messages';
+import { themedStyles } from '@/hooks/useTheme';
+import { AchievedPrompt } from '@/modules/goals/AchievedPrompt';
+import { useAppDispatch } from '@/store/hooks';
+import { noticeClosed } from '@/store/notices';
+import { UndoLine } from './UndoLine';
+import { useNotices } from './useNotices';
+
+const SHOWN_MS = 10_000;
+
+/** Over the tabs it keeps clear of the tab bar and the +, and asks about a goal that has just reached 100%. */
+export function NoticeBar({ isOverTabs }: { isOverTabs: boolean }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { bottom } = useSafeAreaInsets();
+  const { step, hasSaveFailed } = useNotices();
+  useEffect(() => {
+    if (!step && !hasSaveFailed) return;
+    const timer = setTimeout(() => dispatch(noticeClosed()), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [step, hasSaveFailed, dispatch]);
+
+  if (!step && !hasSaveFailed) return null;
+  return (
+    <Rise
+      style={[
+        styles.bar,
+        isOverTabs && styles.besideAdd,
+        { bottom: bottom + (isOverTabs ? ABOVE_TAB_BAR : GUTTER) },
+      ]}
+    >
+      {isOverTabs && step?.goalId && <AchievedPrompt goalId={step.goalId} namesGoal />}
+      {hasSaveFailed && (
+        <View style={styles.failure}>
+          <ErrorText message={SAVE_FAILED} />
+        </View>
+      )}
+      {step && <UndoLine label={step.label} />}
+    </Rise>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  bar: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    minHeight: ADD_BUTTON_SIZE,
+    justifyContent: 'center',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.panel,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.card,
+    boxShadow: colours.shadow,
+  },
+  besideAdd: { right: GUTTER + ADD_BUTTON_SIZE + SPACE.md },
+  failure: { paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Confirm } from '@/components/Confirm';
+import { Dot } from '@/components/Dot';
+import { IconButton } from '@/components/IconButton';
+import { layout } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/layout';
+import { LABEL_NOUNS, type LabelKind, deleteLabel, renameLabel } from '@/domain/labels';
+import type { Category, Tag } from '@/domain/records';
+import { LabelNameDialog } from '@/modules/tasks/fields/LabelNameDialog';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { saveForm } from '@/store/saving';
+import { Section } from './Section';
+
+export function LabelManager({ kind, title }: { kind: LabelKind; title: string }) {
+  const dispatch = useAppDispatch();
+  const labels: (Tag | Category)[] = useAppSelector(({ data }) => data[kind]);
+  const [renaming, setRenaming] = useState<Tag | null>(null);
+  const [deleting, setDeleting] = useState<Tag | null>(null);
+  const noun = LABEL_NOUNS[kind];
+
+  return (
+    <Section isMenu title={title}>
+      {labels.length === 0 && (
+        <Text variant="caption" tone="muted" style={{ paddingVertical: SPACE.md }}>
+          None yet. Create a {noun} while adding or editing a task.
+        </Text>
+      )}
+      {labels.map((label) => (
+        <View key={label.id} style={[layout.row, { marginRight: -SPACE.md }]}>
+          {'colour' in label && <Dot colour={label.colour} size={10} />}
+          <Text style={layout.fill}>{kind === 'tags' ? `#${label.name}` : label.name}</Text>
+          <IconButton
+            isBare
+            icon="edit-2"
+            label={`Rename ${label.name}`}
+            onPress={() => setRenaming(label)}
+          />
+          <IconButton
+            isBare
+            icon="trash-2"
+            label={`Delete ${label.name}`}
+            onPress={() => setDeleting(label)}
+          />
+        </View>
+      ))}
+      {renaming && (
+        <LabelNameDialog
+          kind={kind}
+          title={`Rename ${noun}`}
+          action="Save"
+          initialName={renaming.name}
+          takenNames={labels.filter(({ id }) => id !== renaming.id).map(({ name }) => name)}
+          onName={(name) => dispatch(saveForm(renameLabel(kind, renaming.id, name)))}
+          onClose={() => setRenaming(null)}
+        />
+      )}
+      {deleting && (
+        <Confirm
+          title={`Delete “${deleting.name}”?`}
+          message={`Its tasks are kept, without this ${noun}.`}
+          answers={[
+            {
+              label: 'Delete',
+              perform: () => dispatch(saveForm((data) => deleteLabel(data, kind, deleting.id))),
+            },
+          ]}
+          onClose={() => setDeleting(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { Confirm } from '@/components/Confirm';
+import { NumberField } from '@/components/form/NumberField';
+import { Icon } from '@/components/Icon';
+import { MenuRow } from '@/components/MenuRow';
+import { countOf } from '@/domain/format';
+import { LIMITS, wholeNumberProblem } from '@/domain/validation';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { saveForm } from '@/store/saving';
+import { selectSettings } from '@/store/selectors/data';
+import { Section } from './Section';
+
+const IN_MINUTES = { unit: 'Minutes', bounds: LIMITS.timerMin, describe: (value: number) => `${value} min` };
+const LENGTHS = [
+  { key: 'workMin', label: 'Work', ...IN_MINUTES },
+  { key: 'shortBreakMin', label: 'Short break', ...IN_MINUTES },
+  { key: 'longBreakMin', label: 'Long break', ...IN_MINUTES },
+  {
+    key: 'longEvery',
+    label: 'Long break every',
+    unit: 'Rounds',
+    bounds: LIMITS.longEvery,
+    describe: (value: number) => countOf(value, 'round'),
+  },
+] as const;
+
+type Length = (typeof LENGTHS)[number];
+
+function LengthDialog({
+  length: { key, label, unit, bounds },
+  onClose,
+}: {
+  length: Length;
+  onClose(): void;
+}) {
+  const dispatch = useAppDispatch();
+  const [value, setValue] = useState<number | null>(useAppSelector(selectSettings)[key]);
+  const problem = wholeNumberProblem(value, bounds);
+  const perform = () => dispatch(saveForm({ settings: { [key]: value } }));
+  return (
+    <Confirm
+      title={label}
+      answers={[{ label: 'Save', kind: 'primary', disabled: problem !== null, perform }]}
+      onClose={onClose}
+    >
+      {(save) => (
+        <NumberField
+          autoFocus
+          selectTextOnFocus
+          label={unit}
+          initialValue={value}
+          problem={problem}
+          onChange={setValue}
+          onSubmitEditing={save}
+        />
+      )}
+    </Confirm>
+  );
+}
+
+export function TimerLengths() {
+  const settings = useAppSelector(selectSettings);
+  const [editing, setEditing] = useState<Length | null>(null);
+  return (
+    <Section isMenu title="Focus timer">
+      {LENGTHS.map((length) => {
+        const detail = length.describe(settings[length.key]);
+        return (
+          <MenuRow
+            key={length.key}
+            label={length.label}
+            aria-label={`${length.label}, ${detail}`}
+            detail={detail}
+            trailing={<Icon name="chevron-right" size={16} />}
+            onPress={() => setEditing(length)}
+          />
+        );
+      })}
+      {editing && <LengthDialog length={editing} onClose={() => setEditing(null)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { Choices, type ValueProps } from '@/components/form/Choices';
+import { layout } from '@/components/layout';
+import { LABEL_NOUNS, type LabelKind, findLabel, isSameName, withoutRepeats } from '@/domain/labels';
+import { useAppSelector } from '@/store/hooks';
+import { selectCategories, selectTags } from '@/store/selectors/data';
+import { LabelNameDialog } from './LabelNameDialog';
+
+interface NewLabelProps {
+  kind: LabelKind;
+  takenNames: string[];
+  onAdd(name: string): void;
+}
+
+function NewLabelChip({ kind, takenNames, onAdd }: NewLabelProps) {
+  const [isNaming, setIsNaming] = useState(false);
+  const title = `New ${LABEL_NOUNS[kind]}`;
+  async function add(name: string) {
+    onAdd(name);
+    return true;
+  }
+  return (
+    <>
+      <Chip icon="plus" label={title} onPress={() => setIsNaming(true)} />
+      {isNaming && (
+        <LabelNameDialog
+          kind={kind}
+          title={title}
+          action="Create"
+          takenNames={takenNames}
+          onName={add}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CategoryChoices({ value, onChange }: ValueProps<string | null>) {
+  const categories = useAppSelector(selectCategories);
+  const names = withoutRepeats([...categories.map(({ name }) => name), ...(value === null ? [] : [value])]);
+  const options = names.map((name) => ({
+    value: name,
+    label: name,
+    dot: findLabel(categories, name)?.colour,
+  }));
+  return (
+    <Choices
+      label="Category"
+      options={[{ value: null, label: 'None' }, ...options]}
+      value={value}
+      onChange={onChange}
+    >
+      <NewLabelChip kind="categories" takenNames={names} onAdd={onChange} />
+    </Choices>
+  );
+}
+
+export function TagChoices({ value, onChange }: ValueProps<string[]>) {
+  const tags = useAppSelector(selectTags);
+  const names = withoutRepeats([...tags.map(({ name }) => name), ...value]);
+  return (
+    <View style={layout.wrap}>
+      {names.map((name) => {
+        const others = value.filter((chosen) => !isSameName(chosen, name));
+        const isSelected = others.length < value.length;
+        const toggle = () => onChange(isSelected ? others : [...value, name]);
+        return (
+          <Chip key={name} role="checkbox" label={`#${name}`} isSelected={isSelected} onPress={toggle} />
+        );
+      })}
+      <NewLabelChip kind="tags" takenNames={names} onAdd={(name) => onChange([...value, name])} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { Confirm } from '@/components/Confirm';
+import { TextField } from '@/components/form/TextField';
+import { type LabelKind, newLabelProblem, tidyLabelName } from '@/domain/labels';
+
+interface Props {
+  kind: LabelKind;
+  title: string;
+  action: string;
+  initialName?: string;
+  takenNames: readonly string[];
+  /** Resolves with whether it was saved. */
+  onName(name: string): Promise<boolean>;
+  onClose(): void;
+}
+
+/** Names a new category or tag, or renames one. */
+export function LabelNameDialog({
+  kind,
+  title,
+  action,
+  initialName = '',
+  takenNames,
+  onName,
+  onClose,
+}: Props) {
+  const [name, setName] = useState(initialName);
+  const problem = newLabelProblem(kind, name, takenNames);
+  const perform = () => onName(tidyLabelName(name));
+  return (
+    <Confirm
+      title={title}
+      answers={[{ label: action, kind: 'primary', disabled: problem !== null, perform }]}
+      onClose={onClose}
+    >
+      {(answerFirst) => (
+        <TextField
+          autoFocus
+          label="Name"
+          initialText={initialName}
+          autoCapitalize={kind === 'tags' ? 'none' : 'sentences'}
+          submitBehavior="submit"
+          problem={problem}
+          onChangeText={setName}
+          onSubmitEditing={answerFirst}
+        />
+      )}
+    </Confirm>
+  );
+}

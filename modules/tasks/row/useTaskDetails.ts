@@ -1,0 +1,36 @@
+import { formatDuration } from '@/domain/format';
+import { type Task, findById } from '@/domain/records';
+import { instantOf } from '@/domain/stamps';
+import { PRIORITY_NAMES } from '@/domain/tasks/draft';
+import { describeDue, dueOf, isLate } from '@/domain/tasks/due';
+import { format } from '@/services/locale';
+import { useAppSelector } from '@/store/hooks';
+import { selectCategories, selectTags, selectToday } from '@/store/selectors/data';
+
+/** The words of a row's quiet line. `showsDay` is false where a heading already names the day. */
+export function useTaskDetails(task: Task, showsDay: boolean) {
+  const today = useAppSelector(selectToday);
+  const categories = useAppSelector(selectCategories);
+  const tags = useAppSelector(selectTags);
+  const isOpen = task.status === 'open';
+  const due = dueOf(task);
+  const late = useAppSelector(({ clock }) => isOpen && due !== null && isLate(due, clock.now));
+  const snoozeEnd = task.snoozedUntil === null ? 0 : instantOf(task.snoozedUntil);
+  const isSnoozed = useAppSelector(({ clock }) => snoozeEnd > clock.now);
+
+  const time = due?.instant == null ? '' : format.timeAt(due.instant);
+  const others = [
+    isSnoozed && `Snoozed to ${format.timeAt(snoozeEnd)}`,
+    task.priority > 0 && PRIORITY_NAMES[task.priority],
+    task.estimateMin && formatDuration(task.estimateMin),
+    findById(categories, task.categoryId)?.name,
+    task.tagIds.flatMap((id) => findById(tags, id)?.name.replace(/^/, '#') ?? []).join(' '),
+  ];
+  return {
+    when: due !== null && showsDay ? describeDue(due, today, format) : time,
+    isLate: late,
+    isOverdue: isOpen && due !== null && due.day < today,
+    hasReminder: isOpen && due !== null && task.reminderOffsetMin !== null,
+    rest: others.filter(Boolean).join('  ·  '),
+  };
+}
