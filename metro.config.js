@@ -4,7 +4,7 @@ const config = getDefaultConfig(__dirname);
 
 // A module runs at its first use, so start-up runs only what Today needs.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
 module.exports = config;

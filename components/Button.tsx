@@ -45,7 +45,7 @@ const useStyles = themedStyles((colours) => ({
   },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colours.accentFill },
-  secondary: { backgroundColor: colours.raised },
+  secondary: { backgroundColor: colours.raised, borderWidth: 1, borderColor: colours.border },
   danger: { backgroundColor: colours.dangerFill },
   quiet: { paddingHorizontal: SPACE.sm },
   quietDanger: {},

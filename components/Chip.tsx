@@ -11,22 +11,33 @@ interface Props extends Omit<TouchableProps, 'style'> {
   icon?: IconName;
   dot?: string;
   isSelected?: boolean;
+  /** Shares a row equally with its neighbours. */
+  isStretched?: boolean;
   /** Adds a × with this accessible name. */
   removal?: { label: string; onPress(): void };
 }
 
-export function Chip({ label, icon, dot, isSelected = false, removal, role = 'button', ...props }: Props) {
+export function Chip({
+  label,
+  icon,
+  dot,
+  isSelected = false,
+  isStretched,
+  removal,
+  role = 'button',
+  ...props
+}: Props) {
   const styles = useStyles();
   const tone = isSelected ? 'accentText' : 'muted';
   return (
-    <View style={styles.chip}>
-      <View style={[styles.pill, isSelected && styles.selected]} />
+    <View style={[styles.chip, isStretched && styles.stretched]}>
+      <View style={[styles.pill, isSelected && styles.selected, props['aria-expanded'] && styles.open]} />
       <Touchable
         aria-label={label}
         {...(role !== 'button' && { 'aria-checked': isSelected })}
         {...props}
         role={role}
-        style={[styles.body, removal && styles.beforeRemoval]}
+        style={[styles.body, removal && styles.beforeRemoval, isStretched && styles.stretchedBody]}
       >
         {dot ? <Dot colour={dot} /> : icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
@@ -57,6 +68,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.card,
   },
   selected: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
+  open: { borderWidth: 2, borderColor: colours.accent },
   body: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -68,6 +80,8 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
+  stretched: { flexGrow: 1 },
+  stretchedBody: { flexGrow: 1, paddingHorizontal: SPACE.xs },
   beforeRemoval: { paddingRight: 0 },
   label: { flexShrink: 1 },
   removal: {

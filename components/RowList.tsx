@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, createContext, useContext, useEffect, useRef, useState } from 'react';
+import { type ReactElement, createContext, useContext, useEffect, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { GUTTER } from '@/constants/layout';
 import { GLIDE_MS } from '@/constants/motion';
 import { useClearance } from '@/hooks/useClearance';
+import { GlidingView } from './GlidingView';
 
 interface Props<Row> {
   rows: readonly Row[];
@@ -15,17 +16,13 @@ interface Props<Row> {
   contentKey?: string;
 }
 
-const GLIDING = {
-  transitionProperty: 'top',
-  transitionDuration: GLIDE_MS,
-  transitionTimingFunction: 'ease-out',
-} as const;
+const DRAW_DISTANCE = 250;
 /** More rows than this coming or going at once are a new list, not a move. */
 const MOST_GLIDING_ROWS = 3;
 const GlideContext = createContext(false);
 
-function Cell({ style, index: _index, ...props }: ViewProps & { index: number; ref?: Ref<Animated.View> }) {
-  return <Animated.View {...props} style={[style, useContext(GlideContext) && GLIDING]} />;
+function Cell({ index: _index, ...props }: ViewProps & { index: number }) {
+  return <GlidingView {...props} glides={useContext(GlideContext)} />;
 }
 
 const keyOf = (row: { key: string }) => row.key;
@@ -58,6 +55,7 @@ export function RowList<Row extends { key: string; type: string }>({
       <FlashList
         ref={list}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={({ item }) => renderRow(item)}

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { SPRING } from '@/constants/motion';
 import { themedStyles } from '@/hooks/useTheme';
+import { UNSCROLLABLE } from './unscrollable';
 
 interface Props {
   label: string;
@@ -55,6 +56,7 @@ export function Sheet({ label, onClose, children }: Props) {
         enablePanDownToClose
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
+        containerStyle={UNSCROLLABLE}
         topInset={top + SPACE.sm}
         animationConfigs={SPRING}
         backdropComponent={Backdrop}
@@ -71,7 +73,7 @@ export function Sheet({ label, onClose, children }: Props) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  place: { flex: 1, overflow: 'hidden' },
+  place: { flex: 1 },
   backdrop: { backgroundColor: colours.backdrop },
   background: {
     borderTopLeftRadius: RADIUS.pill,

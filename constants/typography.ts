@@ -22,3 +22,6 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** Between the facts of a quiet line. Outfit's space is narrow, so each side has two. */
+export const SEPARATOR = '\u00A0 · \u00A0';

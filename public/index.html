@@ -22,10 +22,22 @@
       #root {
         display: flex;
       }
+      .loading {
+        margin: auto;
+        font: 14px sans-serif;
+        color: light-dark(#4b5563, #a1a1aa);
+      }
     </style>
   </head>
   <body>
     <noscript>The planner needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p class="loading">Opening your planner…</p></div>
+    <script>
+      // The browser sets these up slowly on first use, and is idle while the bundle arrives.
+      setTimeout(() => {
+        indexedDB.databases();
+        new Intl.DateTimeFormat(navigator.language, { weekday: 'long' }).format();
+      });
+    </script>
   </body>
 </html>

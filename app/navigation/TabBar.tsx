@@ -33,6 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const current = state.routes[state.index]?.name;
   return (
     <>
+      <View style={[styles.ground, { height: insets.bottom + SPACE.sm + TAB_BAR_HEIGHT / 2 }]} />
       <View role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACE.sm }]}>
         {state.routes.map(({ key, name }) => {
           const { label, icon } = TABS[name as keyof TabRoutes];
@@ -67,6 +68,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = themedStyles((colours) => ({
+  // Keeps slivers of the list from showing beneath the pill.
+  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colours.canvas },
   bar: {
     position: 'absolute',
     left: GUTTER,

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { saveTap } from '@/store/saving';
 
 const POINTS: [IconName, string][] = [
-  ['edit-3', 'Type “Essay due Friday 5pm” and it is planned.'],
+  ['edit-3', 'Just type “Essay due Friday 5pm”.'],
   ['check-circle', 'Swipe a task to the right when it is done.'],
   ['bell', 'Get a reminder when something is due.'],
   ['lock', 'No account. Nothing leaves this device.'],
@@ -30,7 +30,7 @@ export function WelcomeScreen() {
     <MessagePage
       icon="check"
       title="Your day, in one place"
-      message="Tasks, time blocks, goals, habits and a focus timer."
+      message="Plan tasks and time blocks, keep goals and habits, and stay focused."
     >
       <View style={[layout.stack, { paddingVertical: SPACE.sm }]}>
         {POINTS.map(([icon, point]) => (

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { SPACE } from '@/constants/layout';
 import { weekdaysFrom } from '@/domain/days';
 import { toggled } from '@/domain/toggle';
 import { format } from '@/services/locale';
@@ -8,10 +9,11 @@ import type { ValueProps } from './Choices';
 
 export function WeekdayChoices({ value, onChange, weekStart }: ValueProps<number[]> & { weekStart: number }) {
   return (
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, { columnGap: SPACE.xs }]}>
       {weekdaysFrom(weekStart).map((weekday) => (
         <Chip
           key={weekday}
+          isStretched
           role="checkbox"
           label={format.weekday.short(weekday)}
           aria-label={format.weekday.long(weekday)}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { SEPARATOR } from '@/constants/typography';
 import { KIND_NAMES } from '@/domain/blocks/draft';
 import type { Occurrence } from '@/domain/blocks/recurrence';
 import { format } from '@/services/locale';
@@ -22,7 +23,7 @@ export function BlockCard({ occurrence: { block, day, start, end } }: { occurren
       <Text
         variant="caption"
         tone="muted"
-      >{`${format.timeSpan(start, end)}  ·  ${KIND_NAMES[block.kind]}`}</Text>
+      >{`${format.timeSpan(start, end)}${SEPARATOR}${KIND_NAMES[block.kind]}`}</Text>
     </Touchable>
   );
 }

@@ -52,6 +52,9 @@ export function GridBlock({ slice, column, columns, columnWidth, onMove }: Props
   const movedMs = (dragged?.minutes ?? 0) * MINUTE_MS;
   const span = format.timeSpan(start + movedMs, end + movedMs);
   const showsSpan = isRoomy && lines > 1;
+  const title = dragged && !showsSpan ? format.timeAt(start + movedMs) : block.title;
+  // A narrow block gives each word a line, since wrapping would break words apart.
+  const titleLines = isRoomy || lines === 1 ? [title] : title.split(' ').slice(0, lines);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -61,14 +64,16 @@ export function GridBlock({ slice, column, columns, columnWidth, onMove }: Props
           onPress={() => dragged ?? navigation.navigate('BlockEditor', { blockId: block.id, day })}
           style={[styles.face, isRoomy && styles.roomy, kindPaint(block.kind)]}
         >
-          <Text
-            variant="small"
-            numberOfLines={isRoomy ? lines - Number(showsSpan) : 1}
-            ellipsizeMode={isRoomy ? 'tail' : 'clip'}
-            style={!isRoomy && styles.narrow}
-          >
-            {dragged && !showsSpan ? format.timeAt(start + movedMs) : block.title}
-          </Text>
+          {titleLines.map((line, index) => (
+            <Text
+              key={index}
+              variant="small"
+              numberOfLines={isRoomy ? lines - Number(showsSpan) : 1}
+              style={!isRoomy && styles.narrow}
+            >
+              {line}
+            </Text>
+          ))}
           {showsSpan && (
             <Text variant="small" tone="muted" numberOfLines={1}>
               {span}
@@ -84,6 +89,6 @@ const useStyles = themedStyles((colours) => ({
   block: { position: 'absolute', borderRadius: 6, backgroundColor: colours.canvas },
   lifted: { zIndex: 2, boxShadow: colours.shadow },
   face: { flex: 1, paddingLeft: 2, paddingTop: 1, borderRadius: 6, overflow: 'hidden' },
-  roomy: { paddingHorizontal: SPACE.sm },
+  roomy: { paddingLeft: SPACE.sm, paddingRight: SPACE.sm },
   narrow: { letterSpacing: -0.3 },
 }));

@@ -101,7 +101,7 @@ export function HourGrid({ days, onMove, onShowTasks }: Props) {
               <DueMark
                 key={`${day} ${spot.minute}`}
                 spot={spot}
-                right={(days.length - 1 - column) * columnWidth}
+                right={(days.length - 1 - column) * columnWidth + 2}
                 showsTitle={days.length === 1}
                 onShowAll={() => onShowTasks(day)}
               />

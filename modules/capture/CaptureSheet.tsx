@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { layout } from '@/components/layout';
 import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { TOUCH_TARGET } from '@/constants/layout';
 import type { StackRoutes } from '@/constants/routes';
 import type { EntryField } from '@/domain/tasks/entry';
@@ -30,6 +31,12 @@ const EXAMPLES = [
   'Read the brief for 45 min',
   'Pay rent on the 1st',
 ];
+
+const HINT = (
+  <Text variant="caption" tone="muted">
+    Type a day, a time, !high, #tag or ~30m, or tap below.
+  </Text>
+);
 
 export function CaptureSheet({ origin }: { origin: StackRoutes['Capture'] }) {
   const dispatch = useAppDispatch();
@@ -78,9 +85,10 @@ export function CaptureSheet({ origin }: { origin: StackRoutes['Capture'] }) {
       />
       <LabelSuggestions capture={capture} />
       <View style={styles.status}>
-        <InlineNotice showsUndo={!hasText && problem === null} />
         <ErrorText message={problem} />
-        {hasText && problem === null && <Preview drafts={drafts} />}
+        {problem === null && (
+          <InlineNotice showsUndo={!hasText}>{hasText ? <Preview drafts={drafts} /> : HINT}</InlineNotice>
+        )}
       </View>
       <PartChips capture={capture} openField={openField} onOpen={setOpenField} />
       {openField && <PartChoices capture={capture} field={openField} onChosen={() => setOpenField(null)} />}

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
+import { ChipStrip } from '@/components/ChipStrip';
 import type { IconName } from '@/components/Icon';
 import { layout } from '@/components/layout';
+import { GUTTER } from '@/constants/layout';
 import { type Day, minutesOf } from '@/domain/days';
 import { formatDuration, formatReminder } from '@/domain/format';
 import { PRIORITY_NAMES, type TaskDraft, reminderOf } from '@/domain/tasks/draft';
@@ -48,31 +50,42 @@ export function PartChips({ capture: { entry, context, shared, setEntry }, openF
     setEntry(field === 'tags' ? chooseTags(entry, context, otherTags) : dismiss(entry, context, field));
   }
 
-  const chips = ENTRY_FIELDS.flatMap((field) => {
-    const { name, icon } = PARTS[field];
-    const common = {
-      icon,
-      'aria-expanded': field === openField,
-      onPress: () => onOpen(field === openField ? null : field),
-    };
-    if (words[field].length === 0) {
-      // There is nothing to remind of without a day.
-      return field === 'reminderOffsetMin' && shared.day === null ? (
-        []
-      ) : (
-        <Chip key={field} {...common} label={name} />
-      );
-    }
-    return words[field].map((word, index) => (
-      <Chip
-        key={index === 0 ? field : `${field} ${index}`}
-        {...common}
-        isSelected
-        label={word}
-        aria-label={`${name}: ${word}`}
-        removal={{ label: `Remove ${name.toLowerCase()}: ${word}`, onPress: () => remove(field, word) }}
-      />
-    ));
+  const opener = (field: EntryField) => ({
+    icon: PARTS[field].icon,
+    'aria-expanded': field === openField,
+    onPress: () => onOpen(field === openField ? null : field),
   });
-  return <View style={layout.wrap}>{chips}</View>;
+  // There is nothing to remind of without a day.
+  const unset = ENTRY_FIELDS.filter(
+    (field) => words[field].length === 0 && (field !== 'reminderOffsetMin' || shared.day !== null),
+  );
+
+  return (
+    <View>
+      <View style={layout.wrap}>
+        {ENTRY_FIELDS.flatMap((field) =>
+          words[field].map((word, index) => (
+            <Chip
+              key={`${field} ${index}`}
+              {...opener(field)}
+              isSelected
+              label={word}
+              aria-label={`${PARTS[field].name}: ${word}`}
+              removal={{
+                label: `Remove ${PARTS[field].name.toLowerCase()}: ${word}`,
+                onPress: () => remove(field, word),
+              }}
+            />
+          )),
+        )}
+      </View>
+      <View style={{ marginHorizontal: -GUTTER }}>
+        <ChipStrip>
+          {unset.map((field) => (
+            <Chip key={field} {...opener(field)} label={PARTS[field].name} />
+          ))}
+        </ChipStrip>
+      </View>
+    </View>
+  );
 }

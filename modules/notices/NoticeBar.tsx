@@ -58,7 +58,7 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.panel,
     borderWidth: 1,
-    borderColor: colours.outline,
+    borderColor: colours.accent,
     backgroundColor: colours.card,
     boxShadow: colours.shadow,
   },

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
+import { ChipStrip } from '@/components/ChipStrip';
 import type { Choice } from '@/components/form/Choices';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { NO_FILTERS, type TaskFilters, hasFilters } from '@/domain/tasks/search';
@@ -33,12 +34,7 @@ export function FilterChips() {
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <ChipStrip>
         {chips('priorities', priorityChoices(colours, [3, 2, 1]))}
         {chips(
           'categoryIds',
@@ -48,7 +44,7 @@ export function FilterChips() {
           'tagIds',
           tags.map(({ id, name }) => ({ value: id, label: `#${name}` })),
         )}
-      </ScrollView>
+      </ChipStrip>
       {hasFilters(filters) && (
         <View style={styles.clear}>
           <Chip
@@ -65,6 +61,5 @@ export function FilterChips() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingTop: SPACE.xs },
-  chips: { gap: SPACE.sm, paddingHorizontal: GUTTER },
   clear: { paddingLeft: SPACE.sm, paddingRight: GUTTER },
 });

@@ -6,6 +6,7 @@ import type { SwipeAction } from '@/components/swipe/SwipeRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { SEPARATOR } from '@/constants/typography';
 import type { Task } from '@/domain/records';
 import { themedStyles, useColours } from '@/hooks/useTheme';
 import { PRIORITY_COLOURS } from '../priorities';
@@ -68,7 +69,7 @@ export function TaskCard({ task, showsDay, actions, onToggle, onOpen, onMenu }: 
               </Text>
             )}
             {hasReminder && <Icon name="bell" size={12} tone={whenTone} />}
-            {rest !== '' && (when !== '' || hasReminder ? `  ·  ${rest}` : rest)}
+            {rest !== '' && (when !== '' || hasReminder ? `${SEPARATOR}${rest}` : rest)}
           </Text>
         )}
       </Touchable>

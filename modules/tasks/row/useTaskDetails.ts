@@ -1,3 +1,4 @@
+import { SEPARATOR } from '@/constants/typography';
 import { formatDuration } from '@/domain/format';
 import { type Task, findById } from '@/domain/records';
 import { instantOf } from '@/domain/stamps';
@@ -31,6 +32,6 @@ export function useTaskDetails(task: Task, showsDay: boolean) {
     isLate: late,
     isOverdue: isOpen && due !== null && due.day < today,
     hasReminder: isOpen && due !== null && task.reminderOffsetMin !== null,
-    rest: others.filter(Boolean).join('  ·  '),
+    rest: others.filter(Boolean).join(SEPARATOR),
   };
 }

@@ -1,0 +1,18 @@
+import type { ViewProps } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { GLIDE_MS } from '@/constants/motion';
+
+export interface GlidingViewProps extends ViewProps {
+  glides: boolean;
+}
+
+const GLIDING = {
+  transitionProperty: 'top',
+  transitionDuration: GLIDE_MS,
+  transitionTimingFunction: 'ease-out',
+} as const;
+
+/** While it `glides`, a change of its `top` is animated. */
+export function GlidingView({ glides, style, ...props }: GlidingViewProps) {
+  return <Animated.View {...props} style={[style, glides && GLIDING]} />;
+}
