@@ -12,7 +12,7 @@ const LAYERS = [
   ['domain'],
   ['constants'],
 ];
-const TESTS = ['**/__tests__/**', 'testing/**'];
+const TESTS = ['**/__tests__/**', 'testing/**', 'e2e/**'];
 const folders = (names) => names.map((name) => `./${name}`);
 
 const upwardImports = LAYERS.slice(1).map((layer, index) => ({

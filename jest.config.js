@@ -1,5 +1,6 @@
 const shared = {
   testEnvironment: '<rootDir>/testing/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/testing/quietConsole.js'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en/index.js',
@@ -17,9 +18,11 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{app,modules,components,hooks,services}/**/__tests__/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/testing/phoneSetup.js'],
+  setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/testing/phoneSetup.js'],
   moduleNameMapper: {
     ...shared.moduleNameMapper,
+    // As Metro does: their compiled builds have worklets that capture all of React Native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src/index.ts',
   },
 });

@@ -16,7 +16,11 @@ interface Props extends TouchableProps {
 
 export function MenuRow({ label, icon, detail, isDanger, trailing, ...props }: Props) {
   return (
-    <Touchable aria-label={label} accessibilityHint={detail} {...props} style={styles.row}>
+    <Touchable
+      aria-label={detail === undefined ? label : `${label}, ${detail}`}
+      {...props}
+      style={styles.row}
+    >
       {icon && <Icon name={icon} size={18} tone={isDanger ? 'dangerText' : 'accentText'} />}
       <Text tone={isDanger ? 'dangerText' : 'text'} numberOfLines={2} style={layout.fill}>
         {label}

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACE } from '@/constants/layout';
 import { SPRING } from '@/constants/motion';
+import { useEscapeKey } from '@/hooks/useEscapeKey';
 import { themedStyles } from '@/hooks/useTheme';
 import { UNSCROLLABLE } from './unscrollable';
 
@@ -35,7 +36,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 function Handle() {
-  return <View style={useStyles().handle} />;
+  return <View testID="sheet handle" style={useStyles().handle} />;
 }
 
 function Background({ style }: BottomSheetBackgroundProps) {
@@ -46,6 +47,7 @@ function Background({ style }: BottomSheetBackgroundProps) {
 export function Sheet({ label, onClose, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useEscapeKey(onClose);
   return (
     <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} style={styles.place}>
       <BottomSheet

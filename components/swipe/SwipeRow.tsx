@@ -23,7 +23,8 @@ interface Props {
   commit: SwipeAction;
   /** Uncovered by a swipe to the left. */
   buttons: SwipeAction[];
-  children: ReactNode;
+  /** While the row is swiped, its content must ignore presses: a mouse sends a click when it lets go. */
+  children(isSwiped: boolean): ReactNode;
 }
 
 const BUTTON_WIDTH = 84;
@@ -89,7 +90,7 @@ export function SwipeRow({ contentKey, commit, buttons, children }: Props) {
       <View collapsable={false} style={styles.row}>
         {isSwiped && <Underlay commit={commit} buttons={buttons} offset={offset} onUse={close} />}
         <Animated.View style={sliding}>
-          {children}
+          {children(isSwiped)}
           {isSwiped && (
             <Pressable
               accessible={false}

@@ -12,10 +12,10 @@ const COMMITS_PAST = 80;
 const OPENS_PAST = 48;
 
 /** Only one row shows its buttons at a time. */
-let closeOpenRow: (() => void) | undefined;
-function takeOver(close: () => void) {
-  closeOpenRow?.();
-  closeOpenRow = close;
+let lastSwiped: { row: object; close(): void } | undefined;
+function takeOver(row: object, close: () => void) {
+  if (lastSwiped?.row !== row) lastSwiped?.close();
+  lastSwiped = { row, close };
 }
 
 interface Options {
@@ -47,7 +47,7 @@ export function useSwipe({ contentKey, buttonsWidth, onCommit }: Options) {
     );
   }
   function begin() {
-    if (!isSwiped) takeOver(close);
+    takeOver(offset, close);
     setSwipedKey(contentKey);
   }
   // A timer, not the animation's end: recycling the row cancels the animation, but must not cancel the action.

@@ -37,7 +37,7 @@ export function DayHeads({ days, onShowTasks }: { days: CalendarDay[]; onShowTas
       {days.map(({ day, tasks }) => (
         <Touchable
           key={day}
-          aria-label={`${format.longDate(day)}, ${countOf(tasks.length, 'task')} due`}
+          aria-label={`${format.weekday.short(weekdayOf(day))} ${Number(day.slice(8))}, ${countOf(tasks.length, 'task')} due`}
           onPress={() => onShowTasks(day)}
           style={styles.head}
         >

@@ -60,7 +60,7 @@ export function GridBlock({ slice, column, columns, columnWidth, onMove }: Props
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Animated.View style={[styles.block, frame, dragged && styles.lifted, moving]}>
         <Touchable
-          aria-label={`${block.title}, ${KIND_NAMES[block.kind]}, ${format.longDate(day)}, ${span}`}
+          aria-label={`${block.title}, ${span}, ${format.longDate(day)}, ${KIND_NAMES[block.kind]}`}
           onPress={() => dragged ?? navigation.navigate('BlockEditor', { blockId: block.id, day })}
           style={[styles.face, isRoomy && styles.roomy, kindPaint(block.kind)]}
         >

@@ -15,7 +15,6 @@ import { selectNow, selectToday } from '@/store/selectors/data';
 import { DueMark } from './DueMark';
 import { HOURS, HOUR_HEIGHT, RAIL_WIDTH, heightOf } from './grid';
 import { GridBlock } from './GridBlock';
-import { prepareToHoldScrolling } from './holdScrolling';
 import type { Shift } from './useBlockDrag';
 import type { CalendarDay } from './useCalendarDays';
 import { tapHeight } from './tapHeight';
@@ -56,7 +55,6 @@ export function HourGrid({ days, onMove, onShowTasks }: Props) {
   const scroll = useRef<ScrollView>(null);
   const [openingTop] = useState(() => heightOf(Math.max(0, Math.min(minuteOfDay(now()) - 180, 14 * 60))));
   useEffect(() => scroll.current?.scrollTo({ y: openingTop, animated: false }), [openingTop]);
-  useEffect(() => prepareToHoldScrolling(), []);
 
   function addBlock(day: Day, height: number) {
     const minute = Math.floor(height / heightOf(SLOT_MINUTES)) * SLOT_MINUTES;

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { holdScrolling } from '@/components/holdScrolling';
 import { haptics } from '@/services/haptics';
 import { DRAG_STEP_MINUTES, heightOf } from './grid';
-import { holdScrolling } from './holdScrolling';
 
 const HOLD_MS = 300;
 const STEP_HEIGHT = heightOf(DRAG_STEP_MINUTES);
@@ -30,12 +30,11 @@ export function useBlockDrag({ id, columnWidth, least, most, onDrop }: Options) 
   const [dragged, setDragged] = useState<Shift | null>(null);
 
   function step(to: Shift) {
-    holdScrolling(true);
+    holdScrolling();
     haptics.tick();
     setDragged(to);
   }
   function drop(at: Shift) {
-    holdScrolling(false);
     if (at.days !== 0 || at.minutes !== 0) onDrop(at);
     shift.set(UNMOVED);
     // After the click that a mouse sends on release, which must not open the block.
@@ -45,6 +44,8 @@ export function useBlockDrag({ id, columnWidth, least, most, onDrop }: Options) 
   const gesture = Gesture.Pan()
     .withTestId(`drag ${id}`)
     .activateAfterLongPress(HOLD_MS)
+    // Otherwise a scroll that begins on a block can start the drag.
+    .minDistance(10_000)
     .onStart(() => scheduleOnRN(step, UNMOVED))
     .onUpdate(({ translationX, translationY }) => {
       const stepsUp = Math.ceil(least.minutes / DRAG_STEP_MINUTES);

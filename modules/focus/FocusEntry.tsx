@@ -12,7 +12,7 @@ import { useCountdown } from './useCountdown';
 export function FocusEntry() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { run, settings, clock } = useCountdown();
+  const { run, clock } = useCountdown();
   const isIdle = isWaiting(run);
   const label = isIdle ? 'Start focus' : `${PHASE_NAMES[run.phase]}${run.paused ? ' paused' : ''}`;
   return (
@@ -25,9 +25,13 @@ export function FocusEntry() {
       <Text variant="strong" tone="accentText" style={layout.fill}>
         {label}
       </Text>
-      <Text variant={isIdle ? 'label' : 'strong'} tone="accentText" style={styles.clock}>
-        {isIdle ? `${settings.workMin} min` : clock}
-      </Text>
+      {isIdle ? (
+        <Icon name="chevron-right" size={18} tone="accentText" />
+      ) : (
+        <Text variant="strong" tone="accentText" style={styles.clock}>
+          {clock}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -63,19 +63,15 @@ export function TimerLengths() {
   const [editing, setEditing] = useState<Length | null>(null);
   return (
     <Section isMenu title="Focus timer">
-      {LENGTHS.map((length) => {
-        const detail = length.describe(settings[length.key]);
-        return (
-          <MenuRow
-            key={length.key}
-            label={length.label}
-            aria-label={`${length.label}, ${detail}`}
-            detail={detail}
-            trailing={<Icon name="chevron-right" size={16} />}
-            onPress={() => setEditing(length)}
-          />
-        );
-      })}
+      {LENGTHS.map((length) => (
+        <MenuRow
+          key={length.key}
+          label={length.label}
+          detail={length.describe(settings[length.key])}
+          trailing={<Icon name="chevron-right" size={16} />}
+          onPress={() => setEditing(length)}
+        />
+      ))}
       {editing && <LengthDialog length={editing} onClose={() => setEditing(null)} />}
     </Section>
   );

@@ -12,14 +12,15 @@ const TASK_BUTTONS = 'task';
 const LEAD_MS = 2000;
 
 function toPermission({
+  status,
   granted,
   canAskAgain,
   ios,
 }: Notifications.NotificationPermissionsStatus): Permission {
   const { PROVISIONAL, EPHEMERAL } = Notifications.IosAuthorizationStatus;
-  if (granted || ios?.status === PROVISIONAL || ios?.status === EPHEMERAL) return 'granted';
-  // Android 13 may say "denied" before it has ever asked.
-  return canAskAgain ? 'undetermined' : 'denied';
+  if (status === 'granted' || ios?.status === PROVISIONAL || ios?.status === EPHEMERAL) return 'granted';
+  // Android 13 may say "denied" before it has ever asked, and `granted` while notifications are switched off.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 // The alert rides in the notification's data, since the two systems report triggers in different shapes.

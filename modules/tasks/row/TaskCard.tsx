@@ -25,10 +25,11 @@ interface Props {
 export function TaskCard({ task, showsDay, actions, onToggle, onOpen, onMenu }: Props) {
   const styles = useStyles();
   const colours = useColours();
-  const { when, isLate, isOverdue, hasReminder, rest } = useTaskDetails(task, showsDay);
+  const { when, isLate, isOverdue, hasReminder, facts } = useTaskDetails(task, showsDay);
+  const rest = facts.join(SEPARATOR);
   const isDone = task.status === 'done';
   const whenTone = isLate ? 'dangerText' : 'muted';
-  const spoken = [`Edit ${task.title}`, when, isLate && 'late', hasReminder && 'reminder set', rest];
+  const spoken = [`Edit ${task.title}`, when, ...facts, isLate && 'late', hasReminder && 'reminder set'];
   const perform = ({ nativeEvent }: AccessibilityActionEvent) =>
     actions.find(({ label }) => label === nativeEvent.actionName)?.perform();
 

@@ -35,14 +35,16 @@ export const TaskRow = memo(function TaskRow({ task, showsDay = true }: Props) {
   return (
     <View style={styles.row}>
       <SwipeRow contentKey={task.id} commit={commit} buttons={buttons}>
-        <TaskCard
-          task={task}
-          showsDay={showsDay}
-          actions={[commit, ...buttons]}
-          onToggle={toggle}
-          onOpen={() => navigation.navigate('TaskEditor', { taskId: task.id })}
-          onMenu={openMenu}
-        />
+        {(isSwiped) => (
+          <TaskCard
+            task={task}
+            showsDay={showsDay}
+            actions={[commit, ...buttons]}
+            onToggle={() => isSwiped || toggle()}
+            onOpen={() => isSwiped || navigation.navigate('TaskEditor', { taskId: task.id })}
+            onMenu={() => isSwiped || openMenu()}
+          />
+        )}
       </SwipeRow>
       {menuFor === task.id && <TaskMenu task={task} onClose={() => setMenuFor(null)} />}
     </View>

@@ -1,4 +1,3 @@
-import { SEPARATOR } from '@/constants/typography';
 import { formatDuration } from '@/domain/format';
 import { type Task, findById } from '@/domain/records';
 import { instantOf } from '@/domain/stamps';
@@ -32,6 +31,6 @@ export function useTaskDetails(task: Task, showsDay: boolean) {
     isLate: late,
     isOverdue: isOpen && due !== null && due.day < today,
     hasReminder: isOpen && due !== null && task.reminderOffsetMin !== null,
-    rest: others.filter(Boolean).join(SEPARATOR),
+    facts: others.filter(Boolean),
   };
 }

@@ -1,0 +1,163 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  capture,
+  control,
+  enter,
+  launch,
+  openTab,
+  pass,
+  pick,
+  press,
+  stored,
+  system,
+  taskRow,
+  type,
+} from '@/testing/app';
+
+const FIELD = 'New task';
+const fieldText = () => screen.getByLabelText(FIELD).props.defaultValue;
+const labels = {
+  categories: [{ id: 'c', name: 'Study', colour: '#0D9488' }],
+  tags: [{ id: 't', name: 'thesis' }],
+};
+
+async function typing(text, data = {}) {
+  await launch(data);
+  await press('Add');
+  await type(FIELD, text);
+}
+
+test('the sheet opens on Task with its field focused, previews the parts, and says where the task went', async () => {
+  await typing('Draft chapter tomorrow at 17:00 !high');
+  expect(control('radio', 'Task')).toBeChecked();
+  expect(screen.getByLabelText(FIELD).props).toMatchObject({ autoFocus: true, submitBehavior: 'submit' });
+  expect(screen.getByLabelText(FIELD).props.value).toBeUndefined();
+  for (const chip of ['Date: Tomorrow', 'Time: 17:00', 'Priority: High', 'Reminder: At time'])
+    expect(control('button', chip)).toBeOnTheScreen();
+  expect(screen.getByText('Draft chapter')).toBeOnTheScreen();
+  await enter(FIELD);
+  expect(screen.getByText('Added to Tomorrow: “Draft chapter”')).toBeOnTheScreen();
+  expect(control('button', 'Date: Today')).toBeOnTheScreen();
+});
+
+test('a task from Today is all day today, with no reminder', async () => {
+  await launch({});
+  await capture('Water ferns');
+  expect([(await stored()).tasks[0].dueAt, system.pending()]).toEqual(['2027-03-10', []]);
+  expect(taskRow('Water ferns')).toBeOnTheScreen();
+});
+
+test('a task from a filtered list takes the filters', async () => {
+  await launch(labels);
+  await openTab('Tasks');
+  for (const filter of ['High', 'Study', '#thesis']) await press(filter, 'checkbox');
+  await capture('Read');
+  expect((await stored()).tasks).toMatchObject([
+    { dueAt: null, priority: 3, categoryId: 'c', tagIds: ['t'] },
+  ]);
+  expect(taskRow('Read')).toBeOnTheScreen();
+});
+
+test('a dismissed chip gives its words back for good', async () => {
+  await typing('Archive notes April 2');
+  await press(/^Remove date/);
+  await type(FIELD, 'Archive notes April 2 meeting');
+  await enter(FIELD);
+  expect((await stored()).tasks).toMatchObject([
+    { title: 'Archive notes April 2 meeting', dueAt: '2027-03-10' },
+  ]);
+});
+
+test('every part can be set by tapping alone', async () => {
+  await typing('Read', labels);
+  const choices = {
+    'Date: Today': 'Next week',
+    Time: '15:00',
+    Priority: 'Low',
+    Category: 'Study',
+    Estimate: '45 min',
+    'Reminder: At time': '1 h before',
+  };
+  for (const [chip, choice] of Object.entries(choices)) {
+    await press(chip);
+    await pick(choice);
+  }
+  await press('Tags');
+  await press('#thesis', 'checkbox');
+  await press('Add task');
+  expect((await stored()).tasks).toMatchObject([
+    {
+      dueAt: '2027-03-15T15:00:00-04:00',
+      priority: 1,
+      categoryId: 'c',
+      tagIds: ['t'],
+      estimateMin: 45,
+      reminderOffsetMin: 60,
+    },
+  ]);
+});
+
+test('a suggestion completes the word', async () => {
+  await typing('Read @st', labels);
+  await press('@Study');
+  expect(fieldText()).toBe('Read @Study ');
+  expect(control('button', 'Category: Study')).toBeOnTheScreen();
+});
+
+test('a double Enter makes one task', async () => {
+  await typing('Once');
+  const { onSubmitEditing } = screen.getByLabelText(FIELD).props;
+  await act(async () => [onSubmitEditing(), onSubmitEditing()]);
+  await pass(50);
+  expect((await stored()).tasks).toHaveLength(1);
+  expect(screen.getByText('Added to Today: “Once”')).toBeOnTheScreen();
+});
+
+test.each([
+  ['   ', 'Enter a title'],
+  ['x'.repeat(201), 'A title can have 200 characters; this has 201'],
+])('bad title %# is refused with its reason, and kept', async (text, message) => {
+  await typing(text);
+  await enter(FIELD);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  await press('Close');
+  await press('Add');
+  expect([fieldText(), (await stored()).tasks]).toEqual([text, []]);
+});
+
+test('a failed write says so and keeps the text; a retry makes one task', async () => {
+  await typing('Call the bank #new');
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('disk full'));
+  await enter(FIELD);
+  expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  expect(fieldText()).toBe('Call the bank #new');
+  await enter(FIELD);
+  expect(await stored()).toMatchObject({ tasks: [{ title: 'Call the bank' }], tags: [{ name: 'new' }] });
+});
+
+test('pasted lines become tasks in order, and one Undo takes them all back', async () => {
+  await typing('- Milk\n- Eggs\n- [ ] Bread');
+  await press('Add 3 tasks');
+  await press('Close');
+  expect(screen.getAllByRole('checkbox').map((row) => row.props.accessibilityLabel)).toEqual([
+    'Milk',
+    'Eggs',
+    'Bread',
+  ]);
+  await press('Undo');
+  expect((await stored()).tasks).toEqual([]);
+});
+
+test('More carries the draft to the editor', async () => {
+  await typing('Viva Friday 10am !med');
+  await press('More');
+  expect(control('radio', 'Medium')).toBeChecked();
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Room 4');
+  await press('Save');
+  expect((await stored()).tasks).toMatchObject([
+    { title: 'Viva', notes: 'Room 4', dueAt: '2027-03-12T10:00:00-05:00', reminderOffsetMin: 0 },
+  ]);
+  await press('Add');
+  expect(fieldText()).toBe('');
+});

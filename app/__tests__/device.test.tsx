@@ -1,0 +1,159 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { writeExport } from '@/domain/backup/writeExport';
+import * as timeline from '@/domain/timeline';
+import { backgroundFor, control, launch, pass, press, stored, system, taskRow, type } from '@/testing/app';
+import { aReminder, aTask, dataWith } from '@/testing/records';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('@/domain/timeline', () => ({
+  timelineRows: jest.fn(jest.requireActual('@/domain/timeline').timelineRows),
+}));
+
+const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+const TODAY = { dueAt: '2027-03-10' };
+
+describe('a notification', () => {
+  async function rung() {
+    await launch({ tasks: [aReminder('Stretch', '2027-03-10T10:01')] });
+    await backgroundFor(60_000);
+    return system.presented()[0];
+  }
+
+  test('opens its task from a cold start, once', async () => {
+    const request = await rung();
+    system.listeners = [];
+    system.tap(request);
+    await launch();
+    expect(screen.getByLabelText('Title').props.defaultValue).toBe('Stretch');
+    await launch();
+    expect(screen.queryByText('Edit task')).toBeNull();
+  });
+
+  test.each([
+    ['done', { status: 'done' }, 0],
+    ['snooze', { status: 'open', snoozedUntil: expect.stringMatching(/^2027-03-10T10:11/) }, 1],
+  ])('has a %s button', async (action, task, pending) => {
+    const request = await rung();
+    expect(
+      system.categories[request.content.categoryIdentifier].map(({ identifier }) => identifier),
+    ).toContain(action);
+    await act(async () => system.tap(request, action));
+    await pass(50);
+    expect((await stored()).tasks).toMatchObject([task]);
+    expect([system.pending().length, system.presented()]).toEqual([pending, []]);
+  });
+});
+
+describe('settings', () => {
+  async function settingsWith(data) {
+    await launch(data);
+    await press('Settings');
+  }
+  async function offer(text) {
+    const file = new File('file:///cache/any name.txt');
+    file.create({ overwrite: true, intermediates: true });
+    file.write(text);
+    getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri }] });
+    await press('Restore from export');
+  }
+
+  test('a small export goes to the share sheet as text', async () => {
+    await settingsWith({ tasks: [aTask('One')] });
+    await press('Export data');
+    expect(JSON.parse(share.mock.lastCall[0].message)).toMatchObject({
+      version: 1,
+      tasks: [{ title: 'One' }],
+    });
+  });
+
+  test('2,000 tasks go as a complete file', async () => {
+    await settingsWith({ tasks: Array.from({ length: 2000 }, (_, index) => aTask(`Task ${index}`)) });
+    await press('Export data');
+    expect(share).not.toHaveBeenCalled();
+    expect(JSON.parse(await new File(shareAsync.mock.lastCall[0]).text()).tasks).toHaveLength(2000);
+  });
+
+  test('restore shows the counts, asks, and replaces everything; a bad file changes nothing', async () => {
+    const { text } = writeExport(dataWith({ tasks: [aReminder('New', '2027-03-10T17:00')] }), Date.now());
+    await settingsWith({ tasks: [aReminder('Old', '2027-03-10T16:00')] });
+    await offer(text.slice(0, -9));
+    expect(screen.getByText(/cut off.*Nothing was changed/)).toBeOnTheScreen();
+    await offer(text);
+    expect(screen.getByText(/^It holds 1 task\./)).toBeOnTheScreen();
+    expect((await stored()).tasks).toMatchObject([{ title: 'Old' }]);
+    await press('Replace');
+    expect((await stored()).tasks).toMatchObject([{ title: 'New' }]);
+    expect(system.pending().map(({ content }) => content.title)).toEqual(['New']);
+  });
+
+  test('a timer length outside 1 to 120 is refused', async () => {
+    await settingsWith({});
+    await press('Work, 25 min');
+    await type('Minutes', '121');
+    expect(screen.getByText('Enter a whole number from 1 to 120')).toBeOnTheScreen();
+    expect(control('button', 'Save')).toBeDisabled();
+    await type('Minutes', '50');
+    await press('Save');
+    expect((await stored()).settings.workMin).toBe(50);
+  });
+
+  test('a tag cannot take another’s name, and can be renamed and deleted', async () => {
+    await settingsWith({
+      tags: [
+        { id: 'a', name: 'home' },
+        { id: 'b', name: 'work' },
+      ],
+    });
+    await press('Rename home');
+    await type('Name', 'Work');
+    expect(screen.getByText('A tag named “work” already exists')).toBeOnTheScreen();
+    await type('Name', 'Home');
+    for (const name of ['Save', 'Delete work', 'Delete']) await press(name);
+    expect((await stored()).tags).toEqual([{ id: 'a', name: 'Home' }]);
+  });
+});
+
+describe('recovery', () => {
+  test('a failed read shows a way back, and overwrites nothing', async () => {
+    await launch({ tasks: [aTask('Kept', TODAY)] });
+    AsyncStorage.multiSet.mockClear();
+    AsyncStorage.multiGet.mockRejectedValueOnce(new Error('busy'));
+    await launch();
+    expect(screen.getByText('Couldn’t open your data')).toBeOnTheScreen();
+    await press('Try again');
+    expect(taskRow('Kept')).toBeOnTheScreen();
+    expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
+  });
+
+  test('damaged data can be exported, and is erased only after a question', async () => {
+    await AsyncStorage.setItem('persist:planner', '{"cut');
+    await launch();
+    await press('Export what is stored');
+    expect(JSON.parse(share.mock.lastCall[0].message)).toEqual({ 'persist:planner': '{"cut' });
+    await press('Start over');
+    expect(await AsyncStorage.getAllKeys()).toHaveLength(1);
+    await press('Erase and start over');
+    expect(control('button', 'Skip')).toBeOnTheScreen();
+  });
+
+  test('a render error shows a recovery screen with export', async () => {
+    const working = timeline.timelineRows.getMockImplementation();
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    timeline.timelineRows.mockImplementation(() => {
+      throw new Error('broken');
+    });
+    await launch({ tasks: [aTask('Kept', TODAY)] });
+    logged.mockRestore();
+    await press('Export data');
+    expect(JSON.parse(share.mock.lastCall[0].message).tasks).toMatchObject([{ title: 'Kept' }]);
+    timeline.timelineRows.mockImplementation(working);
+    await press('Try again');
+    expect(taskRow('Kept')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,71 @@
+import { readFileSync } from 'node:fs';
+import { sampleData } from '@/bench/sampleData';
+import { NOW, at } from '@/testing/records';
+import { readExport } from '../backup/readExport';
+import { exportSizeProblem, writeExport } from '../backup/writeExport';
+
+const TEXT = readFileSync(`${__dirname}/fixtures/export-v1.json`, 'utf8');
+const { version, exportedAt, ...DATA } = JSON.parse(TEXT);
+
+function edited(edit) {
+  const file = JSON.parse(TEXT);
+  edit(file);
+  return JSON.stringify(file);
+}
+
+test('the released version 1 export opens whole', () => {
+  expect(readExport(TEXT)).toEqual({ data: DATA });
+});
+
+test('export then restore gives back the same data, in another zone too', () => {
+  const data = sampleData(90, at(NOW));
+  const { text, name } = writeExport(data, at(NOW));
+  setTimeZone('Pacific/Auckland');
+  expect(name).toBe('planner-2027-03-10.json');
+  expect(readExport(text)).toEqual({ data });
+});
+
+test('what belongs to the device is not exported', () => {
+  const { text } = writeExport({ ...DATA, scheduledAlerts: [], device: {} }, at(NOW));
+  expect(Object.keys(JSON.parse(text))).toEqual(['version', 'exportedAt', ...Object.keys(DATA)]);
+});
+
+test.each([
+  ['a byte-order mark', `\uFEFF${TEXT}`],
+  ['CRLF', TEXT.replaceAll('\n', '\r\n')],
+  ['tabs and blank lines', `\n\n${JSON.stringify(JSON.parse(TEXT), null, '\t')}\n\n`],
+  ['optional fields left out', JSON.stringify(JSON.parse(TEXT), (_key, value) => value ?? undefined)],
+  ['fields that the planner does not know', edited((file) => (file.tasks[0].mood = 'calm'))],
+])('a file with %s gives the same data', (_what, text) => {
+  expect(readExport(text)).toEqual({ data: DATA });
+});
+
+test.each([
+  ['', /empty/],
+  [TEXT.slice(0, -20), /cut off/],
+  ['title,due\nMilk,today', /not an export/],
+  ['{"todos":[]}', /not an export/],
+  ['[1]', /not an export/],
+  [edited((file) => (file.version = 2)), /newer version/],
+  [edited((file) => delete file.habits), /habits: it is missing/],
+  [edited((file) => (file.tasks[1].title = ' ')), /tasks, item 2, title/],
+  [edited((file) => (file.tasks[0].dueAt = '2027-02-30')), /tasks, item 1, dueAt/],
+  [edited((file) => (file.tasks[0].dueAt = '2027-02-30T10:00:00Z')), /tasks, item 1, dueAt/],
+  [
+    edited((file) => (file.tasks[0].createdAt = '2027-02-10T10:00')),
+    /createdAt: Expected a date and time with an offset/,
+  ],
+  [edited((file) => (file.tasks[1].id = file.tasks[0].id)), /item 2: an earlier item has the same id/],
+  [edited((file) => file.tags.push({ id: 'other', name: 'ÉTUDES' })), /tags, item 2: .* same name/],
+  [edited((file) => file.habitChecks.push({ ...file.habitChecks[0], id: 'other' })), /same habit and date/],
+  [edited((file) => (file.blocks[1].end = file.blocks[1].start)), /blocks, item 2: The end must be later/],
+  [edited((file) => (file.habits[0].days = [])), /at least one day/],
+  [edited((file) => (file.settings.workMin = 121)), /settings, workMin/],
+])('bad file %# is refused with its cause', (text, message) => {
+  expect(readExport(text)).toEqual({ problem: expect.stringMatching(message) });
+});
+
+test('the size limit is 50 MB', () => {
+  expect(exportSizeProblem(50 * 2 ** 20)).toBeNull();
+  expect(exportSizeProblem(50 * 2 ** 20 + 1)).toBe('This file is 51 MB. Restore takes files of up to 50 MB.');
+});

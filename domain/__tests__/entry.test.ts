@@ -1,0 +1,108 @@
+import { NOW } from '@/testing/records';
+import { choose, chooseTags, dismiss, readEntry } from '../tasks/entry';
+import { suggestLabels } from '../tasks/suggestions';
+
+const contextWith = (defaults = {}) => ({
+  now: new Date(NOW),
+  locale: 'en-US',
+  categories: ['Study'],
+  defaults,
+});
+const plain = contextWith();
+const fromToday = contextWith({ day: '2027-03-10' });
+const typed = (text, entry = { literal: [], chosen: {} }) => ({ ...entry, text });
+const draft = (entry, context = plain) => readEntry(entry, context).shared;
+
+test('a dismissed match stays in the title as the user types on', () => {
+  const entry = dismiss(typed('Archive notes April 2'), plain, 'day');
+  for (const text of ['Archive notes April 2', 'Archive notes April 20', 'Archive notes April 2 meeting']) {
+    expect(draft(typed(text, entry))).toMatchObject({ title: text, day: null });
+  }
+  expect(draft(typed('Archive notes April 2 tomorrow', entry))).toMatchObject({
+    title: 'Archive notes April 2',
+    day: '2027-03-11',
+  });
+});
+
+test.each([
+  ['time', 'Call tomorrow at 5pm', { title: 'Call at 5pm', day: '2027-03-11', time: null }],
+  ['time', 'Call at 9am', { title: 'Call at 9am', day: null, time: null }],
+  ['day', 'Call at 9am', { title: 'Call at 9am', day: null, time: null }],
+  ['priority', 'Call !high', { title: 'Call !high', priority: 0 }],
+  ['category', 'Call @study', { title: 'Call @study', category: null }],
+  ['estimateMin', 'Call for 45 min', { title: 'Call for 45 min', estimateMin: null }],
+  ['reminderOffsetMin', 'Call at 5pm', { title: 'Call', time: '17:00', reminderOffsetMin: null }],
+])('dismissing the %s of "%s"', (field, text, expected) => {
+  expect(draft(dismiss(typed(text), plain, field))).toMatchObject(expected);
+});
+
+test('a default gives way to typing, and can be dismissed', () => {
+  expect(draft(typed('Water ferns'), fromToday).day).toBe('2027-03-10');
+  expect(draft(typed('Water ferns Friday'), fromToday).day).toBe('2027-03-12');
+  const cleared = dismiss(typed('Water ferns'), fromToday, 'day');
+  expect(draft(cleared, fromToday).day).toBeNull();
+  expect(draft(typed('Water ferns at 5pm', cleared), fromToday)).toMatchObject({
+    day: '2027-03-10',
+    time: '17:00',
+  });
+});
+
+test('a tapped value beats the typed one, until other words are typed', () => {
+  const entry = choose(typed('Call tomorrow'), plain, 'day', '2027-03-20');
+  expect(draft(typed('Call Sam tomorrow', entry))).toMatchObject({ title: 'Call Sam', day: '2027-03-20' });
+  expect(draft(typed('Call Sam Friday', entry)).day).toBe('2027-03-12');
+});
+
+test('a tapped time with no day is the next such time, and No date takes the time along', () => {
+  expect(['09:00', '12:00'].map((time) => draft(choose(typed('Call'), plain, 'time', time)).day)).toEqual([
+    '2027-03-11',
+    '2027-03-10',
+  ]);
+  expect(draft(choose(typed('Call tomorrow 5pm'), plain, 'day', null))).toMatchObject({
+    day: null,
+    time: null,
+  });
+});
+
+test('tags that are typed, tapped and filtered for add up, and a dropped one goes back to the title', () => {
+  const context = contextWith({ tags: ['filter'] });
+  const entry = typed('Call #one #two');
+  expect(draft(entry, context).tags).toEqual(['one', 'two', 'filter']);
+  expect(draft(chooseTags(entry, context, ['two', 'tapped']), context)).toMatchObject({
+    title: 'Call #one',
+    tags: ['two', 'tapped'],
+  });
+});
+
+test('pasted lines are a task each, read on their own, and share the defaults', () => {
+  expect(readEntry(typed('- [ ] Milk\r\n\r\n2. Call bank tomorrow !high\n'), fromToday)).toMatchObject({
+    problem: null,
+    drafts: [
+      { title: 'Milk', day: '2027-03-10', priority: 0 },
+      { title: 'Call bank', day: '2027-03-11', priority: 3 },
+    ],
+  });
+});
+
+test.each([
+  ['Task\n'.repeat(200), null],
+  ['Task\n'.repeat(201), 'Paste up to 200 lines at a time; this has 201'],
+  [`Fine\n${'x'.repeat(201)}`, 'Task 2: A title can have 200 characters; this has 201'],
+  ['x'.repeat(10_000), 'A title can have 200 characters; this has 10,000'],
+  [' \n ', 'Enter a title'],
+])('limit %#', (text, problem) => {
+  expect(readEntry(typed(text), plain).problem).toBe(problem);
+});
+
+test.each([
+  ['Read #', ['thesis', 'études']],
+  ['Read #ES', ['thesis', 'études']],
+  ['Read #et', ['études']],
+  ['@st', ['Study']],
+  ['Mail sam@st', []],
+  ['Read #thesis ', []],
+])('"%s" suggests %j', (text, names) => {
+  expect(suggestLabels(text, { '#': ['thesis', 'études'], '@': ['Study'] }).map(({ name }) => name)).toEqual(
+    names,
+  );
+});

@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { SEEDED, dayNearChange, everyDay, plusDays, someWeekdays, weekday } from '@/testing/properties';
+import { ZONES, aHabit, checksOf, dataWith, momentAt, stamp } from '@/testing/records';
+import { applyChanges } from '../changes';
+import { deleteHabit, saveHabit, toggleHabitCheck } from '../habits/edits';
+import { consistencyOf, streakOf } from '../habits/streaks';
+
+const march = (...days) => days.map((day) => `2027-03-${String(day).padStart(2, '0')}`);
+const streak = (habit, days, today) => streakOf(habit, new Set(march(...days)), march(today)[0]);
+const MARCH = { first: '2027-03-01', last: '2027-03-31' };
+
+test.each(ZONES)('streak and consistency agree with a plain count in %s', (zone) => {
+  setTimeZone(zone);
+  const history = fc.array(fc.nat(9), { minLength: 1, maxLength: 40 });
+  const property = fc.property(dayNearChange, someWeekdays, history, (first, days, rolls) => {
+    const span = everyDay(first, rolls.length);
+    const today = span.at(-1);
+    const checked = new Set(span.filter((_day, index) => rolls[index] > 1));
+    const habit = aHabit('Habit', { days, createdAt: stamp(`${first}T12:00`) });
+    const marks = span
+      .filter((day) => days.includes(weekday(day)) && (day !== today || checked.has(day)))
+      .map((day) => (checked.has(day) ? 'x' : '-'))
+      .join('');
+    expect(streakOf(habit, checked, today)).toBe(/x*$/.exec(marks)[0].length);
+    expect(
+      consistencyOf(habit, checked, { first: plusDays(first, -9), last: plusDays(today, 9) }, today),
+    ).toEqual({
+      kept: marks.replaceAll('-', '').length,
+      scheduled: marks.length,
+    });
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('a clock change does not break a streak', () => {
+  expect(streak(aHabit('Read'), [13, 14, 15], 15)).toBe(3);
+});
+
+test('days off do not break a streak', () => {
+  const habit = aHabit('Run', { days: [1, 3, 5] });
+  expect([streak(habit, [5, 8], 10), streak(habit, [5, 8, 10], 10), streak(habit, [5, 8], 11)]).toEqual([
+    2, 3, 0,
+  ]);
+});
+
+test('a new, perfect habit scores in full, from its first check if that is earlier', () => {
+  const habit = aHabit('New', { createdAt: stamp('2027-03-10T09:00') });
+  expect(consistencyOf(habit, new Set(march(8, 9)), MARCH, '2027-03-10')).toEqual({ kept: 2, scheduled: 2 });
+});
+
+test('an archived habit keeps its history, and misses nothing after its last check', () => {
+  expect(consistencyOf(aHabit('Old', { archived: true }), new Set(march(1, 3)), MARCH, '2027-03-20')).toEqual(
+    { kept: 2, scheduled: 3 },
+  );
+});
+
+test.each([
+  [[5, 8], 2],
+  [[5, 8, 10], 3],
+])('changing the days twice keeps the streak of checks %j', (days, expected) => {
+  const habit = aHabit('Run', { days: [1, 3, 5] });
+  const change = (data, next) =>
+    applyChanges(data, saveHabit(data, habit.id, { ...habit, days: next }, momentAt()));
+  const data = [[2], [0, 2, 4, 6]].reduce(
+    change,
+    dataWith({ habits: [habit], habitChecks: checksOf(habit, march(...days)) }),
+  );
+  expect(streak(data.habits[0], days, 10)).toBe(expected);
+  expect(streak(data.habits[0], days, 12)).toBe(0);
+});
+
+test.each([
+  [2, 0],
+  [3, 1],
+  [10, 1],
+  [11, 0],
+])('on the 10th, a check for day %i makes %i records', (day, count) => {
+  const data = dataWith();
+  expect(
+    applyChanges(data, toggleHabitCheck(data, 'habit', march(day)[0], momentAt())).habitChecks,
+  ).toHaveLength(count);
+});
+
+test('a second tap takes the check off, and delete takes only that habit’s checks', () => {
+  const [one, other] = [aHabit('One'), aHabit('Other')];
+  const data = dataWith({
+    habits: [one, other],
+    habitChecks: [...checksOf(one, march(10)), ...checksOf(other, march(10))],
+  });
+  for (const changes of [
+    toggleHabitCheck(data, one.id, '2027-03-10', momentAt()),
+    deleteHabit(data, one.id),
+  ]) {
+    expect(applyChanges(data, changes).habitChecks).toMatchObject([{ habitId: other.id }]);
+  }
+});

@@ -1,0 +1,268 @@
+import {
+  aBlock,
+  aGoal,
+  aReminder,
+  aSession,
+  aTask,
+  at,
+  dataWith,
+  format,
+  momentAt,
+  stamp,
+} from '@/testing/records';
+import { applyChanges, invertChanges } from '../changes';
+import { createFormat } from '../format';
+import { awaitsAchieving, deleteGoal } from '../goals';
+import { deleteLabel, newLabelProblem } from '../labels';
+import { BLANK_TASK, createTasks, draftOfTask, taskProblems, updateTask } from '../tasks/draft';
+import { describeDue, dueOf, isLate, quickDays } from '../tasks/due';
+import { deleteTask, moveTasks } from '../tasks/edits';
+import { groupOpenTasks } from '../tasks/groups';
+import { taskListRows } from '../tasks/listRows';
+import { doneForToday } from '../tasks/progress';
+import { NO_FILTERS, filterTasks, searchTasks } from '../tasks/search';
+import { timelineRows } from '../timeline';
+
+const TODAY = '2027-03-10';
+const titles = (tasks) => tasks.map(({ title }) => title);
+const doneAt = (local) => ({ status: 'done', completedAt: stamp(local) });
+
+describe('lists', () => {
+  test('order is day, then time with all-day first, then priority, then creation', () => {
+    const tasks = [
+      aTask('6', { dueAt: '2027-03-10T23:30:00-05:00', priority: 3 }),
+      aTask('5', { dueAt: '2027-03-11T01:00:00+09:00' }),
+      aTask('4', { dueAt: stamp('2027-03-10T08:00') }),
+      aTask('3', { dueAt: TODAY, createdAt: '2027-03-02T09:00:00-05:00' }),
+      aTask('2', { dueAt: TODAY, createdAt: '2027-03-02T10:00:00+01:00' }),
+      aTask('1', { dueAt: TODAY, priority: 1, createdAt: '2027-03-09T09:00:00-05:00' }),
+    ];
+    expect(titles(groupOpenTasks(tasks, TODAY).today)).toEqual(['1', '2', '3', '4', '5', '6']);
+  });
+
+  test('Upcoming is split by day, empty groups are left out, and Done lists the newest first', () => {
+    const open = groupOpenTasks(
+      ['2027-03-12', '2027-03-11', '2027-03-12'].map((dueAt) => aTask('T', { dueAt })),
+      TODAY,
+    );
+    const done = [aTask('Older', doneAt('2027-03-08T10:00')), aTask('Newer', doneAt('2027-03-09T10:00'))];
+    const rows = taskListRows({ ...open, done }, []).map((row) => row.task?.title ?? row.key);
+    expect(rows).toEqual(['upcoming', '2027-03-11', 'T', '2027-03-12', 'T', 'T', 'done', 'Newer', 'Older']);
+  });
+
+  test('an all-day task is late from midnight, a timed one after its minute', () => {
+    const lateAt = (dueAt, local) => isLate(dueOf({ dueAt }), at(local));
+    expect([lateAt(TODAY, '2027-03-10T23:59'), lateAt(TODAY, '2027-03-11T00:00')]).toEqual([false, true]);
+    expect(['10:00', '10:01'].map((time) => lateAt(stamp('2027-03-10T10:00'), `${TODAY}T${time}`))).toEqual([
+      false,
+      true,
+    ]);
+  });
+
+  test('after a flight to Chicago, 15:00 shows as 14:00 and an all-day task keeps its day', () => {
+    const dueAt = stamp('2027-03-10T15:00');
+    setTimeZone('America/Chicago');
+    expect([dueAt, TODAY].map((one) => describeDue(dueOf({ dueAt: one }), TODAY, format))).toEqual([
+      'Today 14:00',
+      'Today',
+    ]);
+  });
+
+  test('today’s progress counts what was due today, and overdue tasks finished today', () => {
+    const tasks = [
+      aTask('Due today, done early', { dueAt: TODAY, ...doneAt('2027-03-08T10:00') }),
+      aTask('Overdue', { dueAt: '2027-02-01', ...doneAt('2027-03-10T09:00') }),
+      aTask('Done last week', { dueAt: '2027-03-09', ...doneAt('2027-03-09T23:59') }),
+      aTask('Future', { dueAt: '2027-03-11', ...doneAt('2027-03-10T09:00') }),
+    ];
+    expect(titles(doneForToday(tasks, TODAY))).toEqual(['Overdue', 'Due today, done early']);
+  });
+
+  test('dates read naturally, in the locale and on its clock', () => {
+    const days = ['2027-03-07', '2027-03-09', '2027-03-11', '2027-03-16', '2027-03-17', '2028-01-02'];
+    expect(days.map((day) => format.relativeDay(day, TODAY))).toEqual([
+      '3 days ago',
+      'Yesterday',
+      'Tomorrow',
+      'Tuesday',
+      'Wed, Mar 17',
+      'Jan 2, 2028',
+    ]);
+    expect(createFormat({ locale: 'de-DE', uses24HourClock: null }).relativeDay('2027-03-16', TODAY)).toBe(
+      'Dienstag',
+    );
+    const american = (uses24HourClock) => createFormat({ locale: 'en-US', uses24HourClock });
+    expect(
+      [american(null).time(17 * 60), american(true).time(5), american(false).hour(0)]
+        .join()
+        .replace(/\s/g, ' '),
+    ).toBe('5:00 PM,00:05,12 AM');
+  });
+
+  test.each([
+    [TODAY, '2027-03-13', '2027-03-15'],
+    ['2027-03-13', '2027-03-13', '2027-03-15'],
+    ['2027-03-15', '2027-03-20', '2027-03-22'],
+  ])('on %s the weekend is %s and next week is %s', (today, ...days) => {
+    expect(
+      quickDays(today)
+        .slice(2)
+        .map(({ day }) => day),
+    ).toEqual(days);
+  });
+});
+
+describe('the timeline', () => {
+  const outline = (input) =>
+    timelineRows({ tasks: [], slices: [], nowMinute: 620, unfolded: [], ...input })
+      .map((row) =>
+        row.type === 'fold'
+          ? `${row.from}-${row.to}`
+          : row.type === 'emptyHour'
+            ? row.hour
+            : (row.task?.title ?? row.type),
+      )
+      .join(' ');
+
+  test('folds three or more empty hours, and the night apart', () => {
+    const tasks = [
+      aReminder('A', '2027-03-10T08:00'),
+      aReminder('B', '2027-03-10T10:45'),
+      aReminder('C', '2027-03-10T02:00'),
+    ];
+    expect(outline({ tasks })).toBe('0 1 C 3-6 6 7 A 9 now B 11-23 23');
+  });
+
+  test('opens a fold that was tapped', () => {
+    expect(outline({ unfolded: [6, 7, 8, 9] })).toBe('0-6 6 7 8 9 now 11-23 23');
+  });
+
+  test('does not fold away the hours of a long block', () => {
+    expect(outline({ slices: [{ key: 'b', from: 12 * 60, to: 16 * 60 }] })).toBe(
+      '0-6 6-10 now 11 block 13 14 15 16-23 23',
+    );
+  });
+});
+
+describe('search and filters', () => {
+  const tasks = [
+    'Update résumé',
+    'E-mail Zoë’s tutor',
+    'Straße kehren',
+    '論文修改',
+    'Follow up (C++)',
+    'Café ☕',
+  ].map((title) => aTask(title));
+
+  test.each([
+    ['resume', 0],
+    ['RÉSUMÉ  update', 0],
+    ['re\u0301sume\u0301', 0],
+    ["zoe's email", 1],
+    ['e-mail', 1],
+    ['strasse', 2],
+    ['修改', 3],
+    ['follow-up', 4],
+    ['++', 4],
+    ['☕', 5],
+  ])('%s finds one task', (query, index) => {
+    expect(searchTasks(tasks, query)).toEqual([tasks[index]]);
+  });
+
+  test('filters of different kinds narrow; priorities and categories widen', () => {
+    const all = [
+      aTask('a', { priority: 3, tagIds: ['x', 'y'] }),
+      aTask('b', { priority: 2, tagIds: ['x'], categoryId: 'c' }),
+      aTask('c'),
+    ];
+    const found = (filters) => titles(filterTasks(all, { ...NO_FILTERS, ...filters })).join('');
+    expect(
+      [{ priorities: [2, 3] }, { tagIds: ['x', 'y'] }, { priorities: [2, 3], categoryIds: ['c'] }].map(found),
+    ).toEqual(['ab', 'a', 'b']);
+  });
+});
+
+describe('edits', () => {
+  const saved = (fields, data = dataWith()) =>
+    applyChanges(data, createTasks(data, [{ ...BLANK_TASK, title: 'T', ...fields }], momentAt()));
+
+  test.each([
+    [{ day: TODAY, time: '17:00' }, '2027-03-10T17:00:00-05:00', 0],
+    [{ day: TODAY, time: '17:00', reminderOffsetMin: null }, '2027-03-10T17:00:00-05:00', null],
+    [{ day: TODAY }, TODAY, null],
+    [{ reminderOffsetMin: 0 }, null, null],
+  ])('a new task %j', (fields, dueAt, reminderOffsetMin) => {
+    expect(saved(fields).tasks).toMatchObject([{ dueAt, reminderOffsetMin }]);
+  });
+
+  test('labels are found in any letter case, and created once', () => {
+    const data = saved(
+      { tags: ['THESIS', 'new', 'New'], category: 'Home' },
+      dataWith({ tags: [{ id: 't', name: 'thesis' }] }),
+    );
+    expect([data.tags.map(({ name }) => name), data.tasks[0].tagIds]).toEqual([
+      ['thesis', 'new'],
+      data.tags.map(({ id }) => id),
+    ]);
+    expect(data.tasks[0].categoryId).toBe(data.categories[0].id);
+    expect(newLabelProblem('tags', ' #Thesis ', ['thesis'])).toBe('A tag named “thesis” already exists');
+  });
+
+  test.each([
+    [{ title: ' \u00A0\u200B\n' }, { title: 'Enter a title' }],
+    [{ title: '😀'.repeat(200) }, { title: null }],
+    [{ title: 'x'.repeat(201) }, { title: 'A title can have 200 characters; this has 201' }],
+    [{ notes: 'x'.repeat(10_001) }, { notes: 'Notes can have 10,000 characters; this has 10,001' }],
+    [{ estimateMin: NaN }, { estimate: 'Enter a whole number from 1 to 10,080' }],
+  ])('rule %#', (fields, problems) => {
+    expect(taskProblems({ ...BLANK_TASK, ...fields })).toMatchObject(problems);
+  });
+
+  test('a rename changes the title and nothing else, even what changed while the editor was open', () => {
+    const task = aTask('Plan', { dueAt: '2027-03-12T09:00:30Z', snoozedUntil: stamp('2027-03-10T10:10') });
+    const opened = draftOfTask(task, dataWith());
+    const data = dataWith({ tasks: [{ ...task, priority: 2 }] });
+    const changes = updateTask(data, task.id, opened, { ...opened, title: 'Plan for tomorrow' }, momentAt());
+    expect(applyChanges(data, changes).tasks).toEqual([
+      { ...task, priority: 2, title: 'Plan for tomorrow', updatedAt: stamp('2027-03-10T10:00') },
+    ]);
+  });
+
+  test('a move keeps the wall-clock time across a clock change, and ends a snooze', () => {
+    const task = aReminder('Call', '2027-03-10T09:00', { snoozedUntil: stamp('2027-03-10T10:10') });
+    expect(moveTasks([task], '2027-03-15', at('2027-03-10T10:00')).tasks.patch).toMatchObject([
+      { dueAt: '2027-03-15T09:00:00-04:00', snoozedUntil: null },
+    ]);
+  });
+
+  test('deleting a task clears the links to it, and its inverse restores them', () => {
+    const task = aTask('Gone');
+    const link = { taskId: task.id };
+    const data = dataWith({
+      tasks: [task],
+      blocks: [aBlock('B', '2027-03-10T09:00', '2027-03-10T10:00', link)],
+      focusSessions: [aSession('2027-03-10T09:00', 25, link)],
+    });
+    const changes = deleteTask(data, task.id);
+    const after = applyChanges(data, changes);
+    expect(after).toMatchObject({ tasks: [], blocks: [{ taskId: null }], focusSessions: [{ taskId: null }] });
+    expect(applyChanges(after, invertChanges(data, changes))).toEqual(data);
+  });
+
+  test('deleting a category, tag or goal keeps its tasks', () => {
+    const data = dataWith({ tasks: [aTask('Kept', { categoryId: 'c', tagIds: ['t', 'u'], goalId: 'g' })] });
+    const changes = [
+      deleteLabel(data, 'categories', 'c'),
+      deleteLabel(data, 'tags', 't'),
+      deleteGoal(data, 'g'),
+    ];
+    expect(changes.reduce(applyChanges, data).tasks).toMatchObject([
+      { categoryId: null, tagIds: ['u'], goalId: null },
+    ]);
+  });
+
+  test('a goal asks to be marked achieved only when every task is done', () => {
+    const asks = (done, total) => awaitsAchieving(aGoal('G'), { done, total });
+    expect([asks(0, 0), asks(199, 200), asks(4, 4)]).toEqual([false, false, true]);
+  });
+});

@@ -1,0 +1,111 @@
+import { readFileSync } from 'node:fs';
+import { test as base, expect } from '@playwright/test';
+import { writeExport } from '@/domain/backup/writeExport';
+import { serveBuild } from '@/scripts/browser';
+import { NOW, at, dataWith } from '@/testing/records';
+
+export { expect };
+
+/** Keeps the real Notification, and notes each one that is shown. */
+function recordNotifications() {
+  window.rung = [];
+  window.Notification = new Proxy(Notification, {
+    construct(Real, parts) {
+      const notification = new Real(...parts);
+      window.rung.push(notification);
+      return notification;
+    },
+  });
+}
+
+export function drive(page) {
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const app = {
+    page,
+    button,
+    radio: (name) => page.getByRole('radio', { name, exact: true }),
+    row: (name) => page.getByRole('checkbox', { name, exact: true }),
+    field: (name) => page.getByRole('textbox', { name, exact: true }),
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    tab: (name) => page.getByRole('tab', { name }).tap(),
+    rung: () => page.evaluate(() => window.rung.map(({ title }) => title)),
+    async press(...names) {
+      for (const name of names) await button(name).tap();
+    },
+    async offer(text) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        app.press('Restore from export'),
+      ]);
+      await chooser.setFiles({ name: 'my backup.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+    },
+    offerData: (records) => app.offer(writeExport(dataWith(records), at(NOW)).text),
+    /** Gets past the welcome card, with `records` restored from an export. */
+    async begin(records = undefined) {
+      await app.press('Skip');
+      if (!records) return;
+      await app.press('Settings');
+      await app.offerData(records);
+      await app.press('Replace', 'Back');
+    },
+    async capture(...lines) {
+      await app.press('Add');
+      await expect(app.field('New task')).toBeFocused();
+      for (const line of lines) {
+        await page.keyboard.type(line);
+        await page.keyboard.press('Enter');
+      }
+      await expect(page.getByText(/^Added to/)).toBeVisible();
+      await app.press('Close');
+    },
+    /** Waits for every write to land: the app holds this lock while it writes. */
+    async reload() {
+      await page.evaluate(() => navigator.locks.request('planner', () => undefined));
+      await page.reload();
+    },
+    async exported() {
+      await app.press('Settings');
+      const [download] = await Promise.all([page.waitForEvent('download'), app.press('Export data')]);
+      await app.press('Back');
+      return JSON.parse(readFileSync(await download.path(), 'utf8'));
+    },
+    /** A real touch, through the browser's own input. */
+    async drag(target, { x = 0, y = 0, holdMs = 0 }) {
+      await target.tap({ trial: true });
+      const box = await target.boundingBox();
+      const touch = await page.context().newCDPSession(page);
+      const pointAt = (share) => [
+        { x: box.x + box.width / 2 + x * share, y: box.y + box.height / 2 + y * share },
+      ];
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: pointAt(0) });
+      await page.waitForTimeout(holdMs);
+      for (let step = 1; step <= 16; step += 1) {
+        await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: pointAt(step / 16) });
+      }
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+    swipe: (title, x = 130) => app.drag(app.text(title), { x }),
+  };
+  return app;
+}
+
+/** Every test also proves that the page threw nothing, and asked for nothing beyond its own origin. */
+export const test = base.extend({
+  origin: [async ({}, provide) => provide(await serveBuild()), { scope: 'worker' }],
+  app: async ({ context, page, origin }, provide) => {
+    const faults = [];
+    context.on('weberror', (error) => faults.push(error.error().message));
+    await context.route(
+      (url) => url.origin !== origin,
+      (route) => {
+        faults.push(route.request().url());
+        return route.abort();
+      },
+    );
+    await context.clock.install({ time: at(NOW) });
+    await context.addInitScript(recordNotifications);
+    await page.goto(origin);
+    await provide(drive(page));
+    expect(faults).toEqual([]);
+  },
+});

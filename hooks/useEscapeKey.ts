@@ -1,0 +1,2 @@
+/** A phone has its back gesture for this. */
+export const useEscapeKey = (_onEscape: () => void): void => undefined;

@@ -1,0 +1,56 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import withoutNetwork from '../withoutNetwork';
+
+const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const printed = execFileSync(
+  process.execPath,
+  ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'],
+  { env },
+);
+const { android, ios } = JSON.parse(printed.toString())._internal.modResults;
+const { manifest } = android.manifest;
+const permissions = (isRemoved) =>
+  manifest['uses-permission']
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
+    .map(({ $ }) => [$['android:name'].split('.').pop(), $['android:maxSdkVersion']].join(' ').trim())
+    .sort();
+
+test('Android asks for exact alarms and little else', () => {
+  expect(permissions(false)).toEqual(['INTERNET', 'SCHEDULE_EXACT_ALARM 32', 'USE_EXACT_ALARM', 'VIBRATE']);
+  expect(permissions(true).map((entry) => entry.split(' ')[0])).toEqual([
+    'READ_EXTERNAL_STORAGE',
+    'RECEIVE',
+    'SYSTEM_ALERT_WINDOW',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+test('Android release builds lose the network', async () => {
+  const platformProjectRoot = mkdtempSync(join(tmpdir(), 'planner-'));
+  const config = withoutNetwork({ name: 'Planner', slug: 'planner' });
+  await config.mods.android.dangerous({ ...config, modRequest: { platformProjectRoot } });
+  const release = readFileSync(join(platformProjectRoot, 'app/src/release/AndroidManifest.xml'), 'utf8');
+  rmSync(platformProjectRoot, { recursive: true });
+  expect(release).toContain('android:name="android.permission.INTERNET" tools:node="remove"');
+});
+
+test('cloud backup is off', () => {
+  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).not.toBe(false);
+});
+
+test('the database has room for two copies of the largest export', () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '256',
+  });
+});
+
+test('iOS has no push entitlement and no background mode', () => {
+  expect(ios.entitlements).toEqual({});
+  expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+});

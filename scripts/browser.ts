@@ -1,0 +1,29 @@
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { delimiter, join } from 'node:path';
+import serveFiles from 'serve-handler';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** For the browser suite and the benchmark: the Chromium in `CHROMIUM`, or on the PATH. */
+export function chromiumOptions() {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const executablePath = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));
+  if (!executablePath)
+    throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its path.');
+  return {
+    executablePath,
+    args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
+  };
+}
+
+/** Serves the production web build on a free loopback port. */
+export async function serveBuild() {
+  const server = createServer((request, response) => void serveFiles(request, response, { public: 'dist' }));
+  await new Promise<void>((ready) => server.listen(0, '127.0.0.1', ready));
+  server.unref();
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}

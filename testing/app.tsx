@@ -1,0 +1,103 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
+import { App } from '@/app/App';
+import { deviceServices } from '@/services/device';
+import { createKeyValueStore } from '@/services/storage/keyValueStore';
+import { createAppStore } from '@/store/createStore';
+import { createDisk } from '@/store/persistence/disk';
+import androidPicker from './nativeTimePicker';
+import { dataWith } from './records';
+
+export { system } from './nativeNotifications';
+
+let store;
+afterEach(() => store?.stop());
+
+export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the whole app on the device's own services, after killing any copy that runs. */
+export async function launch(data = undefined) {
+  if (data) await createDisk(createKeyValueStore()).write(dataWith(data));
+  if (store && !screen.isDetached) screen.unmount();
+  store?.stop();
+  await act(async () => void (store = createAppStore(deviceServices())));
+  render(<App store={store} onFirstScreen={() => undefined} />);
+  await pass(50);
+}
+
+/** What a relaunch would find. */
+export const stored = () => createDisk(createKeyValueStore()).read();
+
+export async function backgroundFor(ms) {
+  jest.setSystemTime(Date.now() + ms);
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([event, listener]) => event === 'change' && listener('active'),
+    ),
+  );
+  await pass(50);
+}
+
+/** The last match, since a dialog lies over its screen. */
+export const control = (role, name) => screen.getAllByRole(role, { name }).at(-1);
+export const taskRow = (title) => screen.queryByRole('checkbox', { name: title });
+
+export async function press(name, role = 'button') {
+  fireEvent.press(control(role, name));
+  await pass(50);
+}
+export const openTab = (name) => press(name, 'tab');
+export const pick = (name) => press(name, 'radio');
+
+const field = (label) => screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput');
+
+export async function type(label, text) {
+  fireEvent.changeText(field(label), text);
+  await pass();
+}
+
+export async function enter(label) {
+  fireEvent(field(label), 'submitEditing');
+  await pass(50);
+}
+
+export async function capture(...lines) {
+  await press('Add');
+  for (const line of lines) {
+    await type('New task', line);
+    await enter('New task');
+  }
+  await press('Close');
+}
+
+/** Answers the system's own time picker. */
+export async function setTime(label, time) {
+  const date = new Date(`2000-01-05T${time}`);
+  const picked = { action: 'timeSetAction', timestamp: date.getTime(), utcOffset: 0 };
+  if (Platform.OS === 'android') androidPicker.open.mockResolvedValueOnce(picked);
+  await press(new RegExp(`^${label}:|^Pick a time`));
+  if (Platform.OS === 'android') return;
+  fireEvent(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', {
+    nativeEvent: { timestamp: date.getTime(), utcOffset: 0 },
+  });
+  await press('Set time');
+}
+
+export async function pan(gestureId, { x = 0, y = 0 }, endState = State.END) {
+  const moved = { absoluteX: 100 + x, translationX: x, translationY: y };
+  const events = [
+    { state: State.BEGAN, absoluteX: 100 },
+    { state: State.ACTIVE, absoluteX: 100 },
+    moved,
+    { ...moved, state: endState },
+  ];
+  await act(async () => fireGestureHandler(getByGestureTestId(gestureId), events));
+  await pass(500);
+}
+
+export async function swipe(title, x, endState = undefined) {
+  const { id } = store.getState().data.tasks.find((task) => task.title === title);
+  await pan(`swipe ${id}`, { x }, endState);
+}

@@ -1,0 +1,57 @@
+import { createAppStore } from '@/store/createStore';
+import { createDisk } from '@/store/persistence/disk';
+import { memoryScheduler } from './memoryScheduler';
+import { memoryStorage } from './memoryStorage';
+import { dataWith, format, newId } from './records';
+
+export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+/** The store and its sagas on an in-memory device. Needs Jest's fake timers. */
+export async function startPlanner({
+  data = undefined,
+  storage = memoryStorage(),
+  alerts = memoryScheduler(),
+} = {}) {
+  if (data) await createDisk(storage).write(dataWith(data));
+  let foreground;
+  const services = {
+    ...{ storage, alerts, format, newId, now: () => Date.now() },
+    haptics: { success: jest.fn() },
+    timeZone: jest.fn(() => 'here'),
+    restartApp: jest.fn(),
+    onForeground(listener) {
+      foreground = listener;
+      return () => undefined;
+    },
+  };
+
+  const planner = {
+    store: createAppStore(services),
+    get state() {
+      return planner.store.getState();
+    },
+    get data() {
+      return planner.state.data;
+    },
+    /** Dispatches, and lets all that follows at once happen. */
+    async run(action) {
+      const result = planner.store.dispatch(action);
+      await pass();
+      return result;
+    },
+    /** The clock moves, but no timer of the app's fires until it returns. */
+    async awayUntil(local) {
+      jest.setSystemTime(new Date(local));
+      foreground();
+      await pass();
+    },
+    kill: () => planner.store.stop(),
+    async relaunch() {
+      planner.kill();
+      planner.store = createAppStore(services);
+      await pass();
+    },
+  };
+  await pass();
+  return Object.assign(planner, services);
+}
