@@ -1,13 +1,11 @@
+// Babel's module transform, React Native's own default, writes far less code for each export than Expo's.
+const PRESET = { disableImportExportTransform: false };
+
 module.exports = (api) => {
-  if (api.caller((caller) => caller?.platform) !== 'web') return { presets: ['babel-preset-expo'] };
+  if (api.caller((caller) => caller?.platform) !== 'web') return { presets: [['babel-preset-expo', PRESET]] };
   return {
     // A browser compiles what it runs at each start, so there even the libraries' default imports are lazy.
-    presets: [
-      [
-        'babel-preset-expo',
-        { reanimated: false, disableImportExportTransform: false, lazyImports: () => true },
-      ],
-    ],
+    presets: [['babel-preset-expo', { ...PRESET, reanimated: false, lazyImports: () => true }]],
     // With no UI thread, a worklet needs no second copy as text.
     plugins: [
       ['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }],

@@ -71,6 +71,18 @@ module.exports = defineConfig([
     'Only app/ and modules/ navigate.',
   ),
   {
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name=/^(entering|exiting)$/]',
+          message: 'metro.config.js leaves these presets out.',
+        },
+      ],
+    },
+  },
+  {
     files: ['domain/**'],
     ignores: TESTS,
     rules: {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, createContext, useContext, useEffect, useRef, useState } from 'react';
-import type { ViewProps } from 'react-native';
+import { Keyboard, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { GUTTER } from '@/constants/layout';
 import { GLIDE_MS } from '@/constants/motion';
@@ -65,7 +65,8 @@ export function RowList<Row extends { key: string; type: string }>({
         // Otherwise a row that comes back at the top would land above the fold.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // Not `keyboardDismissMode`: on the web that also blurs the search field when the list goes to its top.
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: useClearance() }}
       />
     </GlideContext>

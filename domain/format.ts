@@ -31,7 +31,7 @@ export function createFormat({ locale, uses24HourClock }: LocalePreferences) {
     const answers = new Map<number, string>();
     let formatter: Intl.DateTimeFormat | undefined;
     return (utc: number) => {
-      formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      formatter ??= new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
       const answer = answers.get(utc) ?? formatter.format(utc);
       answers.set(utc, answer);
       return answer;

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { type Day, isDay } from './days';
+import type { Day } from './days';
 import {
   type Bounds,
   LIMITS,
@@ -21,21 +21,23 @@ const obeys =
 
 const absentAs = <S extends z.ZodTypeAny>(schema: S, fallback: z.output<S>) =>
   schema.nullish().transform((value): z.output<S> => value ?? fallback);
-const optional = <S extends z.ZodTypeAny>(schema: S) => absentAs(schema.nullable(), null);
+const optional = <S extends z.ZodTypeAny>(schema: S) => schema.nullable().default(null);
 const list = <S extends z.ZodTypeAny>(schema: S) => absentAs(z.array(schema), []);
 const whole = ({ min, max }: Bounds) => z.number().int().min(min).max(max);
 
-const STAMP = /^\d{4}-\d\d-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
-// Date.parse takes 30 February for 2 March, so the last days of a month get a second look.
-const isStamp = (text: string) =>
-  STAMP.test(text) &&
-  !Number.isNaN(Date.parse(text)) &&
-  (text.slice(8, 10) < '29' || isDay(text.slice(0, 10)));
+// Patterns, not refinements, which make a ten-year export several times slower to check.
+const LEAP_YEAR = String.raw`\d\d(0[48]|[2468][048]|[13579][26])|([02468][048]|[13579][26])00`;
+const MONTH_AND_DAY = String.raw`(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31`;
+const DAY = String.raw`(?=[1-9])(\d{4}-(${MONTH_AND_DAY})|(${LEAP_YEAR})-02-29)`;
+const CLOCK = String.raw`([01]\d|2[0-3]):[0-5]\d`;
+const TIME_AND_OFFSET = String.raw`T${CLOCK}(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]${CLOCK})`;
+const matching = (pattern: string, expected: string) =>
+  z.string().regex(new RegExp(`^${pattern}$`), `Expected ${expected}`);
 
 const id = z.string().min(1).max(100);
-const stamp = z.string().refine(isStamp, 'Expected a date and time with an offset');
-const day = z.string().refine((text): text is Day => isDay(text), 'Expected a real date as YYYY-MM-DD');
-const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time as HH:mm');
+const stamp = matching(DAY + TIME_AND_OFFSET, 'a date and time with an offset');
+const day = matching(DAY, 'a real date as YYYY-MM-DD') as z.ZodType as z.ZodType<Day>;
+const clockTime = matching(CLOCK, 'a time as HH:mm');
 const title = z.string().superRefine(obeys(titleProblem));
 const notes = optional(z.string().superRefine(obeys(notesProblem)));
 const labelName = z.string().superRefine(obeys(labelNameProblem));
@@ -48,12 +50,8 @@ export const taskSchema = z.object({
   id,
   title,
   notes,
-  dueAt: optional(
-    z
-      .string()
-      .refine((text) => isStamp(text) || isDay(text), 'Expected a date, or a date and time with an offset'),
-  ),
-  priority: whole({ min: 0, max: 3 }).transform((level) => level as 0 | 1 | 2 | 3),
+  dueAt: optional(matching(`${DAY}(${TIME_AND_OFFSET})?`, 'a date, or a date and time with an offset')),
+  priority: whole({ min: 0, max: 3 }) as z.ZodType as z.ZodType<0 | 1 | 2 | 3>,
   categoryId: optional(id),
   tagIds: absentAs(z.array(id).max(LIMITS.tagsPerTask), []),
   goalId: optional(id),

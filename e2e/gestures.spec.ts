@@ -61,6 +61,20 @@ test('a recycled row does not inherit a swipe', async ({ app, page }) => {
   expect(await page.getByRole('checkbox').count()).toBeLessThan(40);
 });
 
+test('searching a list that is scrolled keeps the field focused, and shows the first match', async ({
+  app,
+  page,
+}) => {
+  await app.begin(many);
+  await app.tab('Tasks');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 4000);
+  await expect(app.row('Task 62')).toBeVisible();
+  await app.field('Search tasks').pressSequentially('task 2', { delay: 100 });
+  await expect(app.field('Search tasks')).toHaveValue('task 2');
+  await expect(app.row('Task 2')).toBeInViewport();
+});
+
 test('a swipe by mouse completes the task, and a short one does not open it', async ({ app, page }) => {
   await app.begin(today('Post parcel', 'Oil hinge'));
   for (const [title, distance] of [

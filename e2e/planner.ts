@@ -91,7 +91,10 @@ export function drive(page) {
 
 /** Every test also proves that the page threw nothing, and asked for nothing beyond its own origin. */
 export const test = base.extend({
-  origin: [async ({}, provide) => provide(await serveBuild()), { scope: 'worker' }],
+  origin: [
+    async ({ browserName: _browserName }, provide) => provide(await serveBuild()),
+    { scope: 'worker' },
+  ],
   app: async ({ context, page, origin }, provide) => {
     const faults = [];
     context.on('weberror', (error) => faults.push(error.error().message));

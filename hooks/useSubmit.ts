@@ -10,7 +10,8 @@ export function useSubmit() {
     isRunning.current = true;
     setHasFailed(false);
     const isSaved = await write().catch(() => false);
-    isRunning.current = false;
+    // A form that is closing takes no more taps.
+    isRunning.current = isSaved && onSaved !== undefined;
     setHasFailed(!isSaved);
     if (isSaved) onSaved?.();
   }

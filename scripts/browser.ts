@@ -8,9 +8,8 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** For the browser suite and the benchmark: the Chromium in `CHROMIUM`, or on the PATH. */
 export function chromiumOptions() {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const searchPath: string = process.env.PATH ?? '';
+  const onPath = searchPath.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
   const executablePath = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));
   if (!executablePath)
     throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its path.');

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { TextFile } from '@/domain/backup/writeExport';
@@ -7,6 +7,10 @@ import type { PickedFile } from './types';
 
 /** Android's share intent cannot be trusted with more text than this. */
 const LONGEST_SHARED_TEXT_BYTES = 100 * 1024;
+
+const EXPORTS_FOLDER = 'exports';
+/** Where expo-document-picker copies the file that was chosen. */
+const PICKED_FOLDER = 'DocumentPicker';
 
 const fitsShareSheet = (text: string) =>
   text.length <= LONGEST_SHARED_TEXT_BYTES &&
@@ -17,8 +21,8 @@ export async function shareFile({ name, text }: TextFile): Promise<void> {
     await Share.share({ title: name, message: text });
     return;
   }
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, EXPORTS_FOLDER, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
@@ -29,4 +33,12 @@ export async function pickFile(): Promise<PickedFile | null> {
   if (!asset) return null;
   const file = new File(asset.uri);
   return { size: file.size, text: () => file.text() };
+}
+
+/** Exports stay in the cache, since the app that they were shared with may read them late. */
+export function deleteCachedFiles(): void {
+  for (const name of [EXPORTS_FOLDER, PICKED_FOLDER]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

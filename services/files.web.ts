@@ -13,5 +13,13 @@ export async function shareFile({ name, text }: TextFile): Promise<void> {
 }
 
 export async function pickFile(): Promise<PickedFile | null> {
-  return (await getDocumentAsync()).assets?.[0]?.file ?? null;
+  const file = (await getDocumentAsync()).assets?.[0]?.file;
+  if (!file) return null;
+  return {
+    size: file.size,
+    text: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer()),
+  };
 }
+
+/** A page keeps no copy of a download. */
+export const deleteCachedFiles = (): void => undefined;

@@ -72,11 +72,14 @@ describe('settings', () => {
     });
   });
 
-  test('2,000 tasks go as a complete file', async () => {
+  test('2,000 tasks go as a complete file, which Delete all data removes', async () => {
     await settingsWith({ tasks: Array.from({ length: 2000 }, (_, index) => aTask(`Task ${index}`)) });
     await press('Export data');
     expect(share).not.toHaveBeenCalled();
-    expect(JSON.parse(await new File(shareAsync.mock.lastCall[0]).text()).tasks).toHaveLength(2000);
+    const [uri] = shareAsync.mock.lastCall;
+    expect(JSON.parse(await new File(uri).text()).tasks).toHaveLength(2000);
+    for (const name of ['Delete all data', 'Delete everything']) await press(name);
+    expect(new File(uri).exists).toBe(false);
   });
 
   test('restore shows the counts, asks, and replaces everything; a bad file changes nothing', async () => {

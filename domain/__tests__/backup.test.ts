@@ -3,6 +3,8 @@ import { sampleData } from '@/bench/sampleData';
 import { NOW, at } from '@/testing/records';
 import { readExport } from '../backup/readExport';
 import { exportSizeProblem, writeExport } from '../backup/writeExport';
+import { isDay, twoDigits } from '../days';
+import { habitCheckSchema } from '../schemas';
 
 const TEXT = readFileSync(`${__dirname}/fixtures/export-v1.json`, 'utf8');
 const { version, exportedAt, ...DATA } = JSON.parse(TEXT);
@@ -63,6 +65,20 @@ test.each([
   [edited((file) => (file.settings.workMin = 121)), /settings, workMin/],
 ])('bad file %# is refused with its cause', (text, message) => {
   expect(readExport(text)).toEqual({ problem: expect.stringMatching(message) });
+});
+
+test('exactly the real days are taken as dates', () => {
+  const candidates = [2000, 2027, 2028, 2100].flatMap((year) =>
+    Array.from(
+      { length: 14 * 33 },
+      (_, index) => `${year}-${twoDigits(Math.floor(index / 33))}-${twoDigits(index % 33)}`,
+    ),
+  );
+  const taken = candidates.filter(
+    (date) => habitCheckSchema.safeParse({ id: 'a', habitId: 'b', date }).success,
+  );
+  expect(taken).toEqual(candidates.filter(isDay));
+  expect(taken).toHaveLength(366 + 365 + 366 + 365);
 });
 
 test('the size limit is 50 MB', () => {

@@ -6,6 +6,7 @@ import { MenuRow } from '@/components/MenuRow';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/layout';
 import type { UserData } from '@/domain/records';
+import { deleteCachedFiles } from '@/services/files';
 import { deleteAllData, exportData, replaceData } from '@/store/backup';
 import { useAppDispatch } from '@/store/hooks';
 import { chooseExport, describeContents } from './chooseExport';
@@ -24,6 +25,11 @@ export function DataSection() {
     const result = await chooseExport();
     if (result && 'data' in result) setOffered(result.data);
     else if (result) setOutcome({ problem: `${result.problem} Nothing was changed.` });
+  }
+
+  async function deleteEverything() {
+    deleteCachedFiles();
+    return dispatch(deleteAllData());
   }
 
   return (
@@ -55,7 +61,7 @@ export function DataSection() {
         <Confirm
           title="Delete all data?"
           message="Every task, block, goal, habit and focus session goes, and every reminder is cancelled. This cannot be undone."
-          answers={[{ label: 'Delete everything', perform: () => dispatch(deleteAllData()) }]}
+          answers={[{ label: 'Delete everything', perform: deleteEverything }]}
           onClose={() => setIsDeleting(false)}
           onDone={() => setOutcome({ success: 'All data was deleted.' })}
         />
