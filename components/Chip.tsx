@@ -81,7 +81,7 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: SPACE.sm,
   },
   stretched: { flexGrow: 1 },
-  stretchedBody: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  stretchedBody: { flexGrow: 1, minWidth: 0, paddingHorizontal: SPACE.xs },
   beforeRemoval: { paddingRight: 0 },
   label: { flexShrink: 1 },
   removal: {

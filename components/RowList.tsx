@@ -1,10 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, createContext, useContext, useEffect, useRef, useState } from 'react';
+import { type ReactElement, createContext, useContext, useEffect, useRef } from 'react';
 import { Keyboard, type ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { GUTTER } from '@/constants/layout';
-import { GLIDE_MS } from '@/constants/motion';
 import { useClearance } from '@/hooks/useClearance';
+import { useGlide } from '@/hooks/useGlide';
 import { GlidingView } from './GlidingView';
 
 interface Props<Row> {
@@ -17,8 +16,6 @@ interface Props<Row> {
 }
 
 const DRAW_DISTANCE = 250;
-/** More rows than this coming or going at once are a new list, not a move. */
-const MOST_GLIDING_ROWS = 3;
 const GlideContext = createContext(false);
 
 function Cell({ index: _index, ...props }: ViewProps & { index: number }) {
@@ -37,21 +34,11 @@ export function RowList<Row extends { key: string; type: string }>({
   contentKey,
 }: Props<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
-  const isStill = useReducedMotion();
-  const [seen, setSeen] = useState({ count: rows.length, contentKey, glides: false });
-  if (seen.count !== rows.length || seen.contentKey !== contentKey) {
-    const isMove = seen.contentKey === contentKey && Math.abs(seen.count - rows.length) <= MOST_GLIDING_ROWS;
-    setSeen({ count: rows.length, contentKey, glides: isMove && !isStill });
-  }
-  useEffect(() => {
-    if (!seen.glides) return;
-    const timer = setTimeout(() => setSeen({ ...seen, glides: false }), GLIDE_MS);
-    return () => clearTimeout(timer);
-  }, [seen]);
+  const glides = useGlide(rows, contentKey);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [contentKey]);
 
   return (
-    <GlideContext value={seen.glides}>
+    <GlideContext value={glides}>
       <FlashList
         ref={list}
         data={rows}

@@ -58,6 +58,26 @@ async function tour(app, check) {
   await visit('habit editor', 'Edit habit');
 }
 
+/** Runs in the page. A chip in a sideways strip is meant to run on. */
+const beyondEdge = () =>
+  [
+    ...document.querySelectorAll(
+      'button, input, textarea, [role=radio], [role=tab], [role=heading], [role=img]',
+    ),
+  ]
+    .filter((node) => !node.closest('[inert]') && node.getBoundingClientRect().right > innerWidth + 1)
+    .filter((node) => getComputedStyle(node.parentElement.parentElement.parentElement).overflowX !== 'auto')
+    .map((node) => node.ariaLabel ?? node.textContent);
+
+/** Runs in the page. Styles are added as screens load, so it is called on each. */
+function enlargeText() {
+  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+  for (const { style } of rules.filter(({ selectorText }) => selectorText?.startsWith('.r-'))) {
+    for (const size of ['fontSize', 'lineHeight'])
+      if (/^[\d.]+px$/.test(style[size])) style[size] = `calc(${style[size]} * 1.5)`;
+  }
+}
+
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme });
@@ -85,17 +105,6 @@ test.describe('at 320 px with reduced motion', () => {
 
   test('every screen works, and no control lies beyond the edge', async ({ app, page }) => {
     test.slow();
-    const beyondEdge = () =>
-      [
-        ...document.querySelectorAll(
-          'button, input, textarea, [role=radio], [role=tab], [role=heading], [role=img]',
-        ),
-      ]
-        .filter((node) => !node.closest('[inert]') && node.getBoundingClientRect().right > innerWidth + 1)
-        .filter(
-          (node) => getComputedStyle(node.parentElement.parentElement.parentElement).overflowX !== 'auto',
-        )
-        .map((node) => node.ariaLabel ?? node.textContent);
     await tour(app, async (screen) => expect(await page.evaluate(beyondEdge), screen).toEqual([]));
   });
 
@@ -103,6 +112,17 @@ test.describe('at 320 px with reduced motion', () => {
     await app.begin({ tasks: [aTask('Post parcel', { dueAt: '2027-03-10' })] });
     await app.swipe('Post parcel', 110);
     await expect(app.text('All done for today')).toBeVisible();
+  });
+});
+
+test('with text half as large again, every screen works and no control lies beyond the edge', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  await tour(app, async (screen) => {
+    await page.evaluate(enlargeText);
+    expect(await page.evaluate(beyondEdge), screen).toEqual([]);
   });
 });
 

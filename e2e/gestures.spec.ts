@@ -46,6 +46,15 @@ test('a swipe to the left offers Reschedule and Delete, on one row at a time', a
   expect((await app.exported()).tasks).toMatchObject([{ title: 'Call', dueAt: '2027-03-11' }]);
 });
 
+test('the rows below a finished task glide up', async ({ app, page }) => {
+  await app.begin(today('Post parcel', 'Oil hinge'));
+  await page.evaluate(() =>
+    addEventListener('transitionrun', ({ propertyName }) => (window.glided ||= propertyName === 'top')),
+  );
+  await app.row('Post parcel').tap();
+  await expect.poll(() => page.evaluate(() => window.glided)).toBe(true);
+});
+
 test('a recycled row does not inherit a swipe', async ({ app, page }) => {
   await app.begin(many);
   const resting = await leftEdges(page);

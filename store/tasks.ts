@@ -1,5 +1,5 @@
 import { type Day, dayOf } from '@/domain/days';
-import { countOf } from '@/domain/format';
+import { type Format, countOf } from '@/domain/format';
 import { type Task, findById } from '@/domain/records';
 import { type TaskDraft, createTasks } from '@/domain/tasks/draft';
 import { deleteTask, moveTasks, setTaskDone } from '@/domain/tasks/edits';
@@ -7,6 +7,9 @@ import { type Saving, saveUndoable } from './saving';
 
 const nameOf = (tasks: readonly { title: string }[]) =>
   tasks.length === 1 ? `“${tasks[0]?.title}”` : countOf(tasks.length, 'task');
+
+const placeOf = (day: Day | null, now: number, format: Format) =>
+  day === null ? 'No date' : format.relativeDay(day, dayOf(now));
 
 export const markTask =
   (id: string, isDone: boolean): Saving =>
@@ -23,7 +26,7 @@ export const markTask =
 export const rescheduleTasks =
   (tasks: readonly Task[], day: Day | null): Saving =>
   (dispatch, _getState, { now, format }) => {
-    const label = `Moved to ${day === null ? 'No date' : format.relativeDay(day, dayOf(now()))}: ${nameOf(tasks)}`;
+    const label = `Moved to ${placeOf(day, now(), format)}: ${nameOf(tasks)}`;
     return dispatch(saveUndoable(moveTasks(tasks, day, now()), { label }));
   };
 
@@ -34,8 +37,7 @@ export const addTasks =
   (drafts: readonly TaskDraft[]): Saving =>
   (dispatch, _getState, { now, format }) => {
     const [day = null, ...otherDays] = new Set(drafts.map((draft) => draft.day));
-    const place =
-      otherDays.length > 0 ? 'Tasks' : day === null ? 'No date' : format.relativeDay(day, dayOf(now()));
+    const place = otherDays.length > 0 ? 'several days' : placeOf(day, now(), format);
     const label = `Added to ${place}: ${nameOf(drafts)}`;
     return dispatch(
       saveUndoable((data, moment) => createTasks(data, drafts, moment), { label, waitsForWrite: true }),

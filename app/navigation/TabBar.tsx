@@ -85,6 +85,7 @@ const useStyles = themedStyles((colours) => ({
   },
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

@@ -53,7 +53,7 @@ export function reminderInstant(task: Task): number | null {
 
 export function describeDue(due: Due, today: Day, format: Format): string {
   const day = format.relativeDay(due.day, today);
-  return due.instant === null ? day : `${day} ${format.timeAt(due.instant)}`;
+  return due.instant === null ? day : `${day}${day.includes(' ') ? ',' : ''} ${format.timeAt(due.instant)}`;
 }
 
 export function quickDays(today: Day): { label: string; day: Day }[] {

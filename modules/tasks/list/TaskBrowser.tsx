@@ -24,7 +24,7 @@ function Results({ query, onReset }: { query: string; onReset(): void }) {
       <EmptyState
         icon="check-circle"
         title="No tasks yet"
-        hint="Tap + and type one, such as “Call the bank tomorrow at 3”."
+        hint="Tap + and try “Call the bank tomorrow at 3”."
       />
     );
   return (
