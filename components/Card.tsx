@@ -3,10 +3,10 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
 
 export function Card({ style, ...props }: ViewProps) {
-  return <View {...props} style={[useCardStyles().card, style]} />;
+  return <View {...props} style={[useStyles().card, style]} />;
 }
 
-export const useCardStyles = themedStyles((colours) => ({
+const useStyles = themedStyles((colours) => ({
   card: {
     gap: SPACE.md,
     padding: SPACE.lg,

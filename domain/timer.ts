@@ -18,7 +18,7 @@ export const PHASE_NAMES: Record<TimerPhase, string> = {
   shortBreak: 'Break',
   longBreak: 'Long break',
 };
-export const NO_LINK: TimerLink = { taskId: null, blockId: null };
+const NO_LINK: TimerLink = { taskId: null, blockId: null };
 
 const LENGTH_SETTINGS = { work: 'workMin', shortBreak: 'shortBreakMin', longBreak: 'longBreakMin' } as const;
 const usualLengthMs = (phase: TimerPhase, settings: Settings) => settings[LENGTH_SETTINGS[phase]] * MINUTE_MS;

@@ -13,6 +13,8 @@ import {
   repeating,
   stamp,
 } from '@/testing/records';
+import { readExport } from '../backup/readExport';
+import { writeExport } from '../backup/writeExport';
 import { blockOfDraft, blockProblems, draftOfOccurrence, newBlockDraft, spanAt } from '../blocks/draft';
 import { deleteBlock, draggedDraft, editBlock } from '../blocks/edits';
 import { firstOverlap } from '../blocks/overlap';
@@ -62,6 +64,25 @@ describe.each(ZONES)('in %s', (zone) => {
         [],
       );
     });
+    fc.assert(property, SEEDED);
+  });
+
+  test('a block dragged anywhere around a clock change still makes an export that restores', () => {
+    setTimeZone(zone);
+    const lengths = fc.constantFrom(5, 30, 60, 1400, 1440);
+    const property = fc.property(
+      dayNearChange,
+      lengths,
+      fc.integer({ min: -8, max: 14 }),
+      (day, length, steps) => {
+        const blocks = everyDay(day, 21).flatMap((first) => {
+          const block = blockOfDraft(newId(), draftOf(spanAt(first, 0, length)));
+          const occurrence = occurrenceOn(block, first);
+          return editBlock(occurrence, draggedDraft(occurrence, 0, 15 * steps), 'all', newId).blocks.put;
+        });
+        expect(readExport(writeExport(dataWith({ blocks }), at(NOW)).text).problem).toBeUndefined();
+      },
+    );
     fc.assert(property, SEEDED);
   });
 

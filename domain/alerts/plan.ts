@@ -4,7 +4,7 @@ import { type Candidate, alertStreams } from './sources';
 import type { Alert } from './types';
 
 /** iOS keeps 64 pending notifications for an app. */
-export const ALERT_WINDOW = 60;
+const ALERT_WINDOW = 60;
 export const KEEP_GOING = 'Open the planner to keep your reminders coming.';
 
 const isSooner = (a: Candidate, b: Candidate) =>
@@ -35,7 +35,7 @@ export function planAlerts(data: UserData, now: number, format: Format): Alert[]
 }
 
 /** Whether an alert whose time has come is still true: its owner is there, open, and set for that time. */
-export function stillApplies(data: UserData, alert: Alert): boolean {
+function stillApplies(data: UserData, alert: Alert): boolean {
   // The timer has moved on by the time that its alert arrives.
   if (alert.ownerType === 'timer') return data.settings.timerRun !== null;
   const owned = <T extends { id: string }>(records: T[]) => records.filter(({ id }) => id === alert.ownerId);

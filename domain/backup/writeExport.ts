@@ -3,7 +3,7 @@ import { USER_COLLECTIONS, type UserData } from '../records';
 import { toStamp } from '../stamps';
 
 export const EXPORT_VERSION = 1;
-export const MAX_EXPORT_BYTES = 50 * 1024 * 1024;
+const MAX_EXPORT_BYTES = 50 * 1024 * 1024;
 
 export interface TextFile {
   name: string;

@@ -1,5 +1,8 @@
-import { type ClockTime, DAY_MINUTES, type Day, MINUTE_MS } from '../days';
 import {
+  type ClockTime,
+  DAY_MINUTES,
+  type Day,
+  MINUTE_MS,
   clockTimeAt,
   clockTimeOf,
   dayOf,
@@ -102,15 +105,25 @@ export function draftOfOccurrence({ block, day, start, end }: Occurrence): Block
   return { title, kind, ...span, taskId, recurrence, reminderOffsetMin };
 }
 
+/** A series keeps the times that were asked for, even if its first day skips that hour. */
+function seriesStamps({ startDay, startTime, endDay, endTime }: BlockSpan) {
+  const write = (day: Day, time: ClockTime) =>
+    `${day}T${time}${toStamp(instantAt(day, minutesOf(time))).slice(16)}`;
+  return { start: write(startDay, startTime), end: write(endDay, endTime) };
+}
+
+/** Where a clock change would make a block too short or too long, it keeps its length instead of its end time. */
+function singleStamps(span: BlockSpan) {
+  const start = instantAt(span.startDay, minutesOf(span.startTime));
+  const end = instantAt(span.endDay, minutesOf(span.endTime));
+  const isSpoiled = blockLengthProblem((end - start) / MINUTE_MS) !== null;
+  return { start: toStamp(start), end: toStamp(isSpoiled ? start + lengthOf(span) * MINUTE_MS : end) };
+}
+
 export function blockOfDraft(id: string, draft: BlockDraft, exceptions: Day[] = []): TimeBlock {
   const { title, kind, taskId, recurrence, reminderOffsetMin } = draft;
-  const write = (day: Day, time: ClockTime) => {
-    const stamp = toStamp(instantAt(day, minutesOf(time)));
-    // A series keeps the time that was asked for, even if its first day skips that hour.
-    return recurrence ? `${day}T${time}${stamp.slice(16)}` : stamp;
-  };
-  const [start, end] = [write(draft.startDay, draft.startTime), write(draft.endDay, draft.endTime)];
-  return { id, title: tidyLine(title), kind, start, end, taskId, recurrence, exceptions, reminderOffsetMin };
+  const stamps = recurrence ? seriesStamps(draft) : singleStamps(draft);
+  return { id, title: tidyLine(title), kind, ...stamps, taskId, recurrence, exceptions, reminderOffsetMin };
 }
 
 export const minutesOfBlock = (block: TimeBlock) =>

@@ -2,7 +2,7 @@ import { type Changes, unlink } from '../changes';
 import { daysBetween, minutesOf, shiftDay } from '../days';
 import type { Data, Recurrence, TimeBlock } from '../records';
 import { unlinkTimer } from '../timer';
-import { type BlockDraft, blockOfDraft, draftOfOccurrence, lengthOf, spanAt } from './draft';
+import { type BlockDraft, blockOfDraft, draftOfOccurrence, lengthOf, minutesOfBlock, spanAt } from './draft';
 import { type Occurrence, seriesClock, weekdaysOf } from './recurrence';
 
 /** Which part of a recurring block an edit is for. */
@@ -19,7 +19,7 @@ function shiftRecurrence(recurrence: Recurrence, days: number): Recurrence {
 }
 
 /** The whole block after `draft`, an edit of one of its occurrences, is applied to all of them. */
-export function editedSeries({ block, day }: Occurrence, draft: BlockDraft): TimeBlock {
+function editedSeries({ block, day }: Occurrence, draft: BlockDraft): TimeBlock {
   if (block.recurrence === null || draft.recurrence === null) return blockOfDraft(block.id, draft);
   const moved = daysBetween(day, draft.startDay);
   const keepsPattern = JSON.stringify(draft.recurrence) === JSON.stringify(block.recurrence);
@@ -52,7 +52,11 @@ export function draggedDraft(occurrence: Occurrence, days: number, minutes: numb
   const draft = draftOfOccurrence(occurrence);
   return {
     ...draft,
-    ...spanAt(shiftDay(draft.startDay, days), minutesOf(draft.startTime) + minutes, lengthOf(draft)),
+    ...spanAt(
+      shiftDay(draft.startDay, days),
+      minutesOf(draft.startTime) + minutes,
+      Math.round(minutesOfBlock(occurrence.block)),
+    ),
   };
 }
 

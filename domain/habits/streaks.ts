@@ -26,7 +26,7 @@ export const isOpenToChecks = (day: Day, today: Day) =>
   day <= today && day >= shiftDay(today, -DAYS_OPEN_TO_CHECKS);
 
 /** From the earlier of creation and the first check. An archived habit ends at its last check. */
-export function lifespanOf(habit: Habit, checked: CheckedDays, today: Day): DayRange {
+function lifespanOf(habit: Habit, checked: CheckedDays, today: Day): DayRange {
   let first = dayOf(instantOf(habit.createdAt));
   let lastCheck: Day | null = null;
   for (const day of checked) {

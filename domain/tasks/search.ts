@@ -35,12 +35,11 @@ function fold(text: string): string {
 
 export const searchable = (text: string) => fold(text).replace(PUNCTUATION, '');
 
-export const searchWords = (query: string) =>
-  fold(query).replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
+const searchWords = (query: string) => fold(query).replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
 
 const searchableTitles = new WeakMap<Task, string>();
 
-export function searchableTitle(task: Task): string {
+function searchableTitle(task: Task): string {
   let text = searchableTitles.get(task);
   if (text === undefined) searchableTitles.set(task, (text = searchable(task.title)));
   return text;
