@@ -179,7 +179,7 @@ describe('habits and goals', () => {
     await launch({ habits: [habit], habitChecks: checksOf(habit, ['2027-03-09']) });
     await openTab('Goals & Habits');
     await pick('Habits');
-    await press(/^Read Daily/);
+    await press('Read');
     await press('Read, Wednesday, March 3', 'checkbox');
     expect(screen.getAllByRole('checkbox')).toHaveLength(8);
     await press('Edit habit');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { StackRoutes } from '@/constants/routes';
 import { findById } from '@/domain/records';
 import type { TaskDraft } from '@/domain/tasks/draft';
@@ -10,6 +10,9 @@ import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { selectCategories, selectNow, selectTags, selectToday } from '@/store/selectors/data';
 import { selectTaskFilters } from '@/store/selectors/tasks';
 import { addTasks } from '@/store/tasks';
+
+/** An Enter on the emptied field this soon after a save is a bounce, not a blank task. */
+const DOUBLE_ENTER_MS = 1000;
 
 type Origin = StackRoutes['Capture'];
 
@@ -40,13 +43,16 @@ export function useCapture(origin: Origin) {
   };
   const reading = readEntry(entry, context);
   const [refused, setRefused] = useState<CaptureEntry | null>(null);
+  const lastSentAt = useRef(0);
   const setEntry = (next: CaptureEntry) => void dispatch(captureSet(next));
 
   async function submit() {
     // From the store, since a second Enter can come before the next render.
     const sent = store.getState().capture.entry;
+    if (sent.text === '' && now() - lastSentAt.current < DOUBLE_ENTER_MS) return;
     const { drafts, problem } = readEntry(sent, { ...context, now: new Date(now()) });
     if (problem) return setRefused(sent);
+    lastSentAt.current = now();
     // Cleared at once, so that the next task can be typed while this one is written.
     setEntry(BLANK_ENTRY);
     if (await dispatch(addTasks(drafts))) return;
