@@ -92,10 +92,12 @@ export function invertChanges(before: Data, changes: Changes): Changes {
   return inverse;
 }
 
+/** For small, plain values whose keys are in the same order. */
+export const isSameValue = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
 /** The fields of `after` that differ from `before`, so that a form saves only what the user changed. */
 export function changedFields<T extends object>(before: T, after: Partial<T>): Partial<T> {
-  const differs = ([key, value]: [string, unknown]) =>
-    JSON.stringify(value) !== JSON.stringify(before[key as keyof T]);
+  const differs = ([key, value]: [string, unknown]) => !isSameValue(value, before[key as keyof T]);
   return Object.fromEntries(Object.entries(after).filter(differs)) as Partial<T>;
 }
 

@@ -44,7 +44,7 @@ export function memoryScheduler() {
       return [...shown.values()];
     },
     tap(alert, action) {
-      const response = { key: `${alert.id} ${alert.fireAt} ${action}`, action, alert };
+      const response = { action, alert };
       if (listener) listener(response);
       else device.launchResponse = response;
     },

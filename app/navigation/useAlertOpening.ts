@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Alert } from '@/domain/alerts/types';
+import { isSameValue } from '@/domain/changes';
 import { type Data, findById } from '@/domain/records';
 import { alertOpeningSet } from '@/store/alerts';
 import { useAppSelector, useAppStore } from '@/store/hooks';
@@ -29,7 +30,7 @@ export function useAlertOpening() {
     store.dispatch(alertOpeningSet(null));
     const [name, params] = destinationOf(alert, store.getState().data) ?? [];
     const top = navigation.getState()?.routes.at(-1);
-    const isShown = top?.name === name && JSON.stringify(top?.params) === JSON.stringify(params);
+    const isShown = top?.name === name && isSameValue(top?.params, params);
     if (name && !isShown) navigation.dispatch(StackActions.push(name, params));
   }, [alert, navigation, store]);
 }

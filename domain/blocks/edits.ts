@@ -1,4 +1,4 @@
-import { type Changes, unlink } from '../changes';
+import { type Changes, isSameValue, unlink } from '../changes';
 import { daysBetween, minutesOf, shiftDay } from '../days';
 import type { Data, Recurrence, TimeBlock } from '../records';
 import { unlinkTimer } from '../timer';
@@ -22,7 +22,7 @@ function shiftRecurrence(recurrence: Recurrence, days: number): Recurrence {
 function editedSeries({ block, day }: Occurrence, draft: BlockDraft): TimeBlock {
   if (block.recurrence === null || draft.recurrence === null) return blockOfDraft(block.id, draft);
   const moved = daysBetween(day, draft.startDay);
-  const keepsPattern = JSON.stringify(draft.recurrence) === JSON.stringify(block.recurrence);
+  const keepsPattern = isSameValue(draft.recurrence, block.recurrence);
   const span = spanAt(
     shiftDay(seriesClock(block).firstDay, moved),
     minutesOf(draft.startTime),

@@ -34,11 +34,7 @@ function toResponses({
   notification,
 }: Notifications.NotificationResponse): AlertResponse[] {
   const action = actionIdentifier === 'done' || actionIdentifier === 'snooze' ? actionIdentifier : 'open';
-  return alertsIn(notification.request).map((alert) => ({
-    key: `${alert.id} ${alert.fireAt} ${action}`,
-    action,
-    alert,
-  }));
+  return alertsIn(notification.request).map((alert) => ({ action, alert }));
 }
 
 async function register() {

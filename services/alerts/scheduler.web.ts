@@ -31,9 +31,7 @@ export function createAlertScheduler(): AlertScheduler {
     notification.onclick = () => {
       window.focus();
       dismiss(alert.id);
-      listeners.forEach((listener) =>
-        listener({ key: `${alert.id} ${alert.fireAt} open`, action: 'open', alert }),
-      );
+      listeners.forEach((listener) => listener({ action: 'open', alert }));
     };
     shown.set(alert.id, { alert, notification });
   }

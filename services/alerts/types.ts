@@ -10,8 +10,6 @@ export interface AlertDetails {
 }
 
 export interface AlertResponse {
-  /** The same for every report of one tap. */
-  key: string;
   action: 'open' | 'done' | 'snooze';
   alert: Alert;
 }

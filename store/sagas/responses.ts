@@ -12,9 +12,11 @@ const RESPONSES_REMEMBERED = 20;
 
 /** The tap is noted in the same write as its effect, so it is neither lost nor acted on twice. */
 const respond =
-  ({ key, action, alert }: AlertResponse): AppThunk<Promise<unknown>> =>
+  ({ action, alert }: AlertResponse): AppThunk<Promise<unknown>> =>
   async (dispatch, getState, { now }) => {
     const { tasks, device } = getState().data;
+    // The same for every report of one tap.
+    const key = `${alert.id} ${alert.fireAt} ${action}`;
     if (device.handledResponses.includes(key)) return;
     const noted = {
       device: { handledResponses: [...device.handledResponses, key].slice(-RESPONSES_REMEMBERED) },

@@ -7,6 +7,7 @@ import type { StackRoutes } from '@/constants/routes';
 import { blockOfDraft, blockProblems, draftOfOccurrence, newBlockDraft } from '@/domain/blocks/draft';
 import { type Scope, deleteBlock, editBlock } from '@/domain/blocks/edits';
 import { occurrenceOn, seriesClock } from '@/domain/blocks/recurrence';
+import { isSameValue } from '@/domain/changes';
 import { isDay } from '@/domain/days';
 import { findById } from '@/domain/records';
 import { firstProblem } from '@/domain/validation';
@@ -54,8 +55,7 @@ export function BlockEditor({ blockId, day = '', taskId, ...prefill }: StackRout
     else void submit(() => write('all'), finish);
   }
   // A new pattern makes no sense for one occurrence, which would not repeat.
-  const changesPattern =
-    draft.recurrence !== null && JSON.stringify(draft.recurrence) !== JSON.stringify(opened.recurrence);
+  const changesPattern = draft.recurrence !== null && !isSameValue(draft.recurrence, opened.recurrence);
   const saveAnswers = scopeAnswers('primary', write).slice(changesPattern ? 1 : 0);
 
   return (
